@@ -1,0 +1,3 @@
+declare module 'react-native-progress/Bar' {
+  export { Bar as default } from 'react-native-progress';
+}
