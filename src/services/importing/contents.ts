@@ -1,0 +1,75 @@
+import type { Services } from '..';
+import type { EntryRef } from '../../platform/archive';
+import { comicInfoEntryOf, pagesOf } from '../../rules/archivePages';
+import type { ComicFile } from '../../rules/comic';
+import { type ComicInfo, parseComicInfo } from '../../rules/comicInfo';
+import { UnreadableFile } from '../../rules/faults';
+import {
+  MAX_COMIC_INFO_BYTES,
+  MAX_ENTRIES,
+  MAX_PAGE_BYTES,
+} from '../../rules/limits';
+import { readStart } from '../fileReading';
+import { inDocuments } from '../paths';
+import { withStagedPath } from '../staging';
+
+export interface Contents {
+  pageCount: number;
+  entries: EntryRef[];
+  isSolid: boolean;
+  info: ComicInfo;
+}
+
+async function pdfContents(
+  { platform }: Services,
+  path: string,
+): Promise<Contents> {
+  const pageCount = await platform.pdf.countPages(path);
+  if (pageCount < 1 || pageCount > MAX_ENTRIES) {
+    throw new UnreadableFile(pageCount < 1 ? 'damaged' : 'too-many-entries');
+  }
+  return { pageCount, entries: [], isSolid: false, info: {} };
+}
+
+/** A damaged ComicInfo.xml costs only its details; a failing disk stops the import. */
+function noInfoIfDamaged(error: unknown): ComicInfo {
+  if (error instanceof UnreadableFile) {
+    return {};
+  }
+  throw error;
+}
+
+/** What a stored file holds. Throws if it is no readable comic. */
+export async function readContents(
+  services: Services,
+  file: ComicFile,
+  mayBeCutShort: boolean,
+): Promise<Contents> {
+  const { files, archives } = services.platform;
+  const path = inDocuments(files, file.filePath);
+  if (file.format === 'pdf') {
+    return pdfContents(services, path);
+  }
+
+  const archive = archives[file.format];
+  const { entries, isSolid } = await archive.list(path);
+  const pages = pagesOf(entries);
+
+  const infoEntry = comicInfoEntryOf(entries);
+  const info = infoEntry
+    ? await withStagedPath(services, async xml => {
+        await archive.extract(path, infoEntry, xml, MAX_COMIC_INFO_BYTES);
+        const bytes = await readStart(files, xml, MAX_COMIC_INFO_BYTES);
+        return parseComicInfo(new TextDecoder().decode(bytes));
+      }).catch(noInfoIfDamaged)
+    : {};
+
+  // Half a RAR lists as a shorter comic. Only the entry that was cut fails.
+  const lastFile = entries.filter(entry => !entry.isFolder).pop();
+  if (mayBeCutShort && lastFile) {
+    await withStagedPath(services, target =>
+      archive.extract(path, lastFile, target, MAX_PAGE_BYTES),
+    );
+  }
+  return { pageCount: pages.length, entries: pages, isSolid, info };
+}

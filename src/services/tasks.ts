@@ -1,0 +1,44 @@
+export type Serial = <T>(task: () => Promise<T>) => Promise<T>;
+
+/** Runs tasks one at a time, in order. A failure does not stop the next. */
+export function createSerial(): Serial {
+  let last: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = last.then(task);
+    last = result.catch(ignore);
+    return result;
+  };
+}
+
+/**
+ * Runs a task on request. Requests made while it runs share one more run, so
+ * each is answered by a run that began after it.
+ */
+export function coalesce(task: () => Promise<void>): () => Promise<void> {
+  const serial = createSerial();
+  let waiting: Promise<void> | null = null;
+  return () => {
+    waiting ??= serial(() => {
+      waiting = null;
+      return task();
+    });
+    return waiting;
+  };
+}
+
+/** For a failure that costs nothing, such as tidying that launch repeats. */
+export function ignore(): undefined {
+  return undefined;
+}
+
+export function createListeners<Args extends unknown[]>() {
+  const listeners = new Set<(...args: Args) => void>();
+  return {
+    /** Returns the function that stops listening. */
+    add(listener: (...args: Args) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    tell: (...args: Args) => listeners.forEach(listener => listener(...args)),
+  };
+}

@@ -1,0 +1,81 @@
+import { createStore } from 'zustand';
+import {
+  type Filters,
+  NO_FILTERS,
+  type Shelf,
+  type Sort,
+} from '../rules/libraryQuery';
+import type { AppSettings } from '../rules/settings';
+import { ignore } from '../services/tasks';
+import type { SettingsStore } from './settings';
+
+export interface LibraryState {
+  /** What the search field holds. It becomes `search` when typing pauses. */
+  typed: string;
+  search: string;
+  filters: Filters;
+  /** Stands in for the saved sort until another shelf or sort is chosen. */
+  passingSort: Sort | null;
+  /** The chosen comics' ids, or null when the reader is not selecting. */
+  selection: ReadonlySet<string> | null;
+}
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+/** How the Library is being looked at. The comics come from the database. */
+export function createLibraryStore(settings: SettingsStore<AppSettings>) {
+  const store = createStore<LibraryState>(() => ({
+    typed: '',
+    search: '',
+    filters: NO_FILTERS,
+    passingSort: null,
+    selection: null,
+  }));
+  let searchTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** A selection holds only comics that are shown, so it starts again. */
+  function changeShown(changes: Partial<LibraryState>) {
+    store.setState(({ selection }) => ({
+      ...changes,
+      selection: selection && new Set(),
+    }));
+  }
+
+  function showShelf(shelf: Shelf, passingSort: Sort | null = null) {
+    changeShown({ passingSort });
+    settings.change({ shelf }).catch(ignore);
+  }
+
+  function clearNarrowing() {
+    clearTimeout(searchTimer);
+    changeShown({ typed: '', search: '', filters: NO_FILTERS });
+  }
+
+  return {
+    ...store,
+    showShelf,
+    clearNarrowing,
+    type(typed: string) {
+      store.setState({ typed });
+      clearTimeout(searchTimer);
+      searchTimer = setTimeout(
+        () => changeShown({ search: typed }),
+        typed ? SEARCH_DEBOUNCE_MS : 0,
+      );
+    },
+    filter: (filters: Filters) => changeShown({ filters }),
+    sortBy({ key, ascending }: Sort) {
+      store.setState({ passingSort: null });
+      return settings.change({ librarySort: key, sortAscending: ascending });
+    },
+    select: (ids: Iterable<string> | null) =>
+      store.setState({ selection: ids && new Set(ids) }),
+    toggleSelected(id: string) {
+      const selection = new Set(store.getState().selection);
+      if (!selection.delete(id)) {
+        selection.add(id);
+      }
+      store.setState({ selection });
+    },
+  };
+}
