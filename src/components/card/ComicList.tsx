@@ -1,0 +1,112 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  useRef,
+  useState,
+} from 'react';
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
+import type { ComicWindow } from '../../hooks/useComicWindow';
+import { useContentFrame } from '../../hooks/useContentFrame';
+import type { ComicCard } from '../../rules/comic';
+import { columnsIn, type ListRow } from '../../rules/listRows';
+import { COVER, SPACE } from '../../theme';
+
+/** The cover grid's columns in the live window. */
+export function useCoverColumns() {
+  const { width } = useContentFrame();
+  return columnsIn(
+    width,
+    Math.min(COVER.leastWidth, (width - COVER.gap) / 2),
+    COVER.gap,
+  );
+}
+
+interface CellsProps {
+  window?: ComicWindow;
+  row: Pick<ListRow, 'first' | 'count'>;
+  /** Stands in for a comic that has not loaded. */
+  ghost: ReactNode;
+  children?(comic: ComicCard): ReactNode;
+}
+
+/** The comics of one row, side by side. */
+export function Cells({ window, row, ghost, children }: CellsProps) {
+  const { margin } = useContentFrame();
+  return (
+    <View style={[styles.cells, { paddingHorizontal: margin }]}>
+      {Array.from({ length: row.count }, (_, column) => {
+        const comic = window?.comicAt(row.first + column);
+        return (
+          <Fragment key={column}>{comic ? children?.(comic) : ghost}</Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+interface Props {
+  window: ComicWindow;
+  rows: readonly ListRow[];
+  renderRow(row: ListRow): ReactElement | null;
+}
+
+const keyOf = (row: ListRow) => row.kind + row.first;
+const kindOf = (row: ListRow) => row.kind;
+
+function PlacedList({ window, rows, renderRow }: Props) {
+  const { bottom } = useContentFrame();
+  const list = useRef<FlashListRef<ListRow>>(null);
+  const [opening] = useState(() => {
+    const { row: kept, offset = 0 } = window.place;
+    const index = rows.findIndex(
+      row =>
+        row.kind === kept?.kind &&
+        kept.first < row.first + Math.max(row.count, 1),
+    );
+    return index > 0 || (index === 0 && offset > 0)
+      ? {
+          initialScrollIndex: index,
+          initialScrollIndexParams: { viewOffset: offset },
+        }
+      : {};
+  });
+
+  function onScroll({ contentOffset }: NativeScrollEvent) {
+    const index = list.current?.getFirstVisibleIndex() ?? 0;
+    const row = rows[index];
+    if (row) {
+      window.onScrolled(
+        row,
+        contentOffset.y - (list.current?.getLayout(index)?.y ?? 0),
+      );
+    }
+  }
+
+  return (
+    <FlashList
+      {...opening}
+      ref={list}
+      testID="comic-list"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => renderRow(item)}
+      onScroll={event => onScroll(event.nativeEvent)}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottom }}
+    />
+  );
+}
+
+/** A virtualized list that opens where its query was last scrolled to. */
+export function ComicList(props: Props) {
+  const { columns } = useCoverColumns();
+  return <PlacedList key={columns + props.window.place.queryKey} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  cells: { flexDirection: 'row', gap: COVER.gap, paddingBottom: SPACE.l },
+});

@@ -1,0 +1,56 @@
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { breakBeforeEnding } from '../../rules/titleLines';
+import { SPACE, TYPE } from '../../theme';
+import { Type } from '../ui/Type';
+
+interface Props {
+  title: string;
+  width: number;
+}
+
+const MAX_FONT_SCALE = 1.6;
+const fontScale = () => Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+
+/** At most two lines. A long title loses its middle and keeps its ending. */
+export function TwoLineTitle({
+  title,
+  width,
+  variant,
+}: Props & { variant: keyof typeof TYPE }) {
+  const lines = breakBeforeEnding(
+    title,
+    width / (TYPE[variant].fontSize * fontScale()),
+  ) ?? [title];
+  return (
+    <View>
+      {lines.map((line, index) => (
+        <Type
+          key={index}
+          variant={variant}
+          numberOfLines={2 / lines.length}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {line}
+        </Type>
+      ))}
+    </View>
+  );
+}
+
+/** The title under a cover, in a box of the same height for every comic. */
+export function CoverTitle(props: Props) {
+  return (
+    <View
+      style={[
+        styles.box,
+        { height: Math.ceil(2 * TYPE.control.lineHeight * fontScale()) },
+      ]}
+    >
+      <TwoLineTitle {...props} variant="control" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { marginTop: SPACE.s },
+});

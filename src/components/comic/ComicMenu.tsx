@@ -1,0 +1,76 @@
+import { useMarking } from '../../hooks/useMarking';
+import { useSheet } from '../../hooks/useSheet';
+import type { ComicCard } from '../../rules/comic';
+import { fileLabel, standingLabel } from '../../rules/labels';
+import { isStarted } from '../../rules/progress';
+import type { Mark } from '../../services/database/marks';
+import { Sheet, type SheetControl } from '../common/Sheet';
+import { Row } from '../ui/Row';
+import { DeleteComicSheet } from './DeleteComicSheet';
+
+/** The long-press menu. It offers only what would change something. */
+export function ComicMenu({
+  comic,
+  ...control
+}: SheetControl & { comic: ComicCard }) {
+  const markComics = useMarking();
+  const deleting = useSheet();
+  const then = (action: () => void) => () => {
+    control.onClose();
+    action();
+  };
+  const mark = (as: Mark) => then(() => markComics([comic.id], as));
+
+  return (
+    <>
+      <Sheet
+        {...control}
+        title={comic.title}
+        subtitle={`${fileLabel(comic)} · ${standingLabel(comic)}`}
+      >
+        {comic.isFavorite ? (
+          <Row
+            icon="heart-dislike-outline"
+            label="Remove favorite"
+            onPress={mark('unfavorite')}
+          />
+        ) : (
+          <Row
+            icon="heart-outline"
+            label="Favorite"
+            onPress={mark('favorite')}
+          />
+        )}
+        {comic.status === 'reading' && (
+          <Row
+            icon="pause-outline"
+            label="Set aside"
+            subtitle="Leaves the Reading shelf and keeps your page"
+            onPress={mark('setAside')}
+          />
+        )}
+        {comic.status !== 'finished' && (
+          <Row
+            icon="checkmark-done-outline"
+            label="Mark read"
+            onPress={mark('read')}
+          />
+        )}
+        {(isStarted(comic) || comic.lastReadAt !== null) && (
+          <Row
+            icon="refresh-outline"
+            label="Mark unread"
+            onPress={mark('unread')}
+          />
+        )}
+        <Row
+          icon="trash-outline"
+          label="Delete"
+          isDestructive
+          onPress={then(deleting.open)}
+        />
+      </Sheet>
+      <DeleteComicSheet {...deleting.control} comic={comic} />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { ComicCard } from '../rules/comic';
+import { isNarrowed, type LibraryQuery, shownOf } from '../rules/libraryQuery';
+import type { ListRow } from '../rules/listRows';
+import type { Database } from '../services/database/database';
+import { countMatches, listCards } from '../services/database/shelves';
+import { useReloadableQuery } from './useLiveQuery';
+
+/** How far a list has been scrolled. The list keeps it up to date. */
+interface ScrollPlace {
+  queryKey: string;
+  row?: ListRow;
+  offset?: number;
+}
+
+/** A query's count, and the few of its comics that are near the screen. */
+export interface ComicWindow {
+  query: LibraryQuery;
+  now: number;
+  /** Before the shelf's cap. */
+  matches: number;
+  count: number;
+  place: ScrollPlace;
+  comicAt(index: number): ComicCard | undefined;
+  onScrolled(row: ListRow, offset: number): void;
+}
+
+const STEP = 48;
+export const MAX_LOADED = 4 * STEP;
+
+const startFor = (row?: ListRow) =>
+  Math.max(0, Math.floor((row?.first ?? 0) / STEP) - 1) * STEP;
+
+/** It answers for the last query until this one's comics have arrived. */
+export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
+  const [places] = useState(() => new Map<string, ScrollPlace>());
+
+  const read = useCallback(
+    async (db: Database, now: number) => {
+      // A shelf keeps its place through a search, but not through a new sort.
+      const name = `${query.shelf} ${isNarrowed(query)}`;
+      const queryKey = JSON.stringify(query);
+      const kept = places.get(name);
+      const place = kept?.queryKey === queryKey ? kept : { queryKey };
+      places.set(name, place);
+
+      const start = startFor(place.row);
+      const [matches, cards] = await Promise.all([
+        countMatches(db, query, now),
+        listCards(db, query, now, start, start + MAX_LOADED),
+      ]);
+      return { query, now, matches, place, start, cards };
+    },
+    [places, query],
+  );
+  const [loaded, reload] = useReloadableQuery(read);
+
+  return useMemo(
+    () =>
+      loaded && {
+        ...loaded,
+        count: shownOf(loaded.query.shelf, loaded.matches),
+        comicAt: index => loaded.cards[index - loaded.start],
+        onScrolled(row, offset) {
+          const hasMoved = startFor(row) !== startFor(loaded.place.row);
+          Object.assign(loaded.place, { row, offset });
+          if (hasMoved) {
+            reload();
+          }
+        },
+      },
+    [loaded, reload],
+  );
+}
