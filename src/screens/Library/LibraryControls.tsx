@@ -1,0 +1,101 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { SortSheet } from '../../components/comic/SortSheet';
+import { Button, RoundButton } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { SearchField } from '../../components/ui/SearchField';
+import { useLaunched } from '../../contexts/launched';
+import { useContentFrame } from '../../hooks/useContentFrame';
+import { useSheet } from '../../hooks/useSheet';
+import { SHELF_NAMES, SORT_NAMES, sortLabel } from '../../rules/labels';
+import { FIXED_SORTS, SHELVES } from '../../rules/libraryQuery';
+import { SPACE } from '../../theme';
+import type { ShelfQuery } from './useShelves';
+
+const ONE_LINE_FROM = 1080;
+
+function Search() {
+  const { library } = useLaunched();
+  const typed = useStore(library, state => state.typed);
+  return (
+    <SearchField
+      testID="search-field"
+      value={typed}
+      onChangeText={library.type}
+      style={styles.search}
+    />
+  );
+}
+
+/** The shelf chips, the search field, and the sort and filter buttons. */
+export function LibraryControls({
+  query,
+  counts,
+}: {
+  query: ShelfQuery;
+  counts?: number[];
+}) {
+  const { library } = useLaunched();
+  const { width, margin, isNarrow, fontScale } = useContentFrame();
+  const sorting = useSheet();
+  const isOneLine = width >= ONE_LINE_FROM * fontScale;
+  const Action = isNarrow ? RoundButton : Button;
+  return (
+    <View style={isOneLine && styles.oneLine}>
+      <View
+        style={[
+          styles.tools,
+          { paddingHorizontal: margin },
+          isOneLine && styles.toolsBeside,
+        ]}
+      >
+        <Search />
+        <Action
+          label={SORT_NAMES[query.sort.key]}
+          aria-label={`Sort: ${sortLabel(query.sort)}`}
+          icon={query.sort.ascending ? 'arrow-up' : 'arrow-down'}
+          disabled={query.shelf in FIXED_SORTS}
+          onPress={() => sorting.open()}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+      >
+        <View
+          role="tablist"
+          aria-label="Shelves"
+          style={[styles.chips, { paddingHorizontal: margin }]}
+        >
+          {SHELVES.map((shelf, index) => (
+            <Chip
+              key={shelf}
+              testID={`shelf-${shelf}`}
+              role="tab"
+              label={SHELF_NAMES[shelf]}
+              count={counts?.[index]}
+              isChosen={shelf === query.shelf}
+              onPress={() => library.showShelf(shelf)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+      <SortSheet {...sorting.control} title="Sort" sort={query.sort} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  oneLine: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    marginTop: -SPACE.m,
+  },
+  tools: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  toolsBeside: { flex: 1, paddingLeft: 0 },
+  search: { flex: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  chips: { flexDirection: 'row', gap: SPACE.s, paddingVertical: SPACE.m },
+});

@@ -1,0 +1,155 @@
+import { View } from 'react-native';
+import {
+  type ComicItemProps,
+  ComicTouchable,
+} from '../../components/card/ComicTouchable';
+import { Cover } from '../../components/card/Cover';
+import { TwoLineTitle } from '../../components/card/CoverTitle';
+import { GhostCover } from '../../components/card/GhostTile';
+import { TagDots } from '../../components/card/TagDots';
+import { RoundButton } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { Tick } from '../../components/ui/Tick';
+import { Type } from '../../components/ui/Type';
+import {
+  lastReadLabel,
+  pagesLeftLabel,
+  seriesLabel,
+  standingLabel,
+} from '../../rules/labels';
+import { fractionRead } from '../../rules/progress';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
+
+interface Shape {
+  width: number;
+  isLatest: boolean;
+}
+
+const SIZES = {
+  usual: { cover: 104, padding: SPACE.m, title: 'item' },
+  large: { cover: 124, padding: SPACE.m, title: 'sheet' },
+  largest: { cover: 184, padding: SPACE.xl, title: 'title' },
+} as const;
+const ROOMY_FROM = 560;
+
+function sizeOf({ width, isLatest }: Shape) {
+  const latest = width >= ROOMY_FROM ? SIZES.largest : SIZES.large;
+  return isLatest ? latest : SIZES.usual;
+}
+
+export function GhostReadingCard(shape: Shape) {
+  const { cover, padding } = sizeOf(shape);
+  return (
+    <Card style={{ width: shape.width, padding }}>
+      <GhostCover width={cover} />
+    </Card>
+  );
+}
+
+/** A comic in progress, with how far and how lately it has been read. */
+export function ReadingCard({
+  width,
+  isLatest,
+  now,
+  ...props
+}: ComicItemProps & Shape & { now: number }) {
+  const styles = useStyles();
+  const { comic, isChosen, onMenu } = props;
+  const size = sizeOf({ width, isLatest });
+  const gap = size.padding + SPACE.xs;
+  const wordsWidth = width - size.cover - gap - 2 * (size.padding + 1);
+  const titleWidth = wordsWidth - CORNER;
+  const isLargest = size === SIZES.largest;
+  return (
+    <Card style={{ width }}>
+      <ComicTouchable
+        {...props}
+        style={[styles.card, { gap, padding: size.padding }]}
+      >
+        <Cover comic={comic} width={size.cover} />
+        <View style={[styles.words, { width: wordsWidth }]}>
+          <View style={[styles.naming, { width: titleWidth }]}>
+            <TwoLineTitle
+              title={comic.title}
+              width={titleWidth}
+              variant={size.title}
+            />
+            <Type
+              variant={isLargest ? 'body' : 'detail'}
+              tone="softInk"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+            >
+              {seriesLabel(comic)}
+            </Type>
+            <TagDots tags={comic.tags} />
+          </View>
+          <Type variant={isLargest ? 'sheet' : 'label'} tone="accentInk">
+            {standingLabel(comic)}
+          </Type>
+          {isLargest && (
+            <View style={styles.bar}>
+              <ProgressBar fraction={fractionRead(comic)} width={wordsWidth} />
+            </View>
+          )}
+          <View style={styles.foot}>
+            <View style={styles.facts}>
+              <Type variant="control" tone="softInk">
+                {pagesLeftLabel(comic)}
+              </Type>
+              <Type variant="detail" tone="softInk">
+                {lastReadLabel(comic.lastReadAt ?? now, now)}
+              </Type>
+            </View>
+            {isLargest && onMenu && (
+              <View style={styles.resume}>
+                <Icon name="play" size={16} tone="onAccent" />
+                <Type variant="label" tone="onAccent">
+                  Resume
+                </Type>
+              </View>
+            )}
+          </View>
+        </View>
+        {isChosen !== undefined && <Tick isOn={isChosen} style={styles.tick} />}
+      </ComicTouchable>
+      {onMenu && (
+        <RoundButton
+          label="More actions"
+          accessibilityHint={comic.title}
+          icon="ellipsis-horizontal"
+          kind="bare"
+          tone="softInk"
+          onPress={() => onMenu(comic)}
+          style={styles.more}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** What the title leaves free for the button or the tick. */
+const CORNER = 32;
+
+const useStyles = makeStyles(palette => ({
+  card: { flexDirection: 'row', flexGrow: 1 },
+  words: { gap: 2, paddingVertical: 2 },
+  naming: { flexGrow: 1, gap: 2 },
+  bar: { marginTop: SPACE.s, marginBottom: SPACE.m },
+  foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  facts: { flex: 1, gap: 2 },
+  resume: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    minHeight: TARGET,
+    paddingHorizontal: SPACE.xxl,
+    borderRadius: RADIUS.full,
+    backgroundColor: palette.accent,
+    boxShadow: palette.glow,
+  },
+  tick: { position: 'absolute', top: SPACE.m, right: SPACE.m },
+  more: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+}));

@@ -1,0 +1,143 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Cells,
+  ComicList,
+  useCoverColumns,
+} from '../../components/card/ComicList';
+import { ComicTile } from '../../components/card/ComicTile';
+import type { ComicItemProps } from '../../components/card/ComicTouchable';
+import { GhostTile } from '../../components/card/GhostTile';
+import type { ComicWindow } from '../../hooks/useComicWindow';
+import { useContentFrame } from '../../hooks/useContentFrame';
+import type { ComicCard } from '../../rules/comic';
+import { dayLabel } from '../../rules/labels';
+import {
+  columnsIn,
+  type ListRow,
+  rowsOf,
+  rowsUnderHeadings,
+} from '../../rules/listRows';
+import { isStarted } from '../../rules/progress';
+import { COVER, SPACE } from '../../theme';
+import { CapNote } from './CapNote';
+import { GhostReadingCard, ReadingCard } from './ReadingCard';
+import { ShelfHeading } from './ShelfHeading';
+import { ShelfLead } from './ShelfLead';
+import type { ShelfLeads } from './useShelves';
+
+export type ShelfActions = Pick<ComicItemProps, 'onPress' | 'onMenu'>;
+
+interface Props {
+  window: ComicWindow;
+  leads: ShelfLeads;
+  selection: ReadonlySet<string> | null;
+  actions: ShelfActions;
+}
+
+const LEAD: ListRow = { kind: 'lead', first: 0, count: 0 };
+const LEAST_CARD_WIDTH = 360;
+
+function readingRows(count: number, columns: number): ListRow[] {
+  const others: ListRow[] = [
+    { kind: 'heading', first: 1, count: 0, heading: 'Also in progress' },
+  ];
+  return [
+    ...rowsOf('latest', 1, 0, 1),
+    LEAD,
+    ...(count > 1 ? others : []),
+    ...rowsOf('cards', columns, 1, count),
+  ];
+}
+
+function recentRows(
+  { count, comicAt, now }: ComicWindow,
+  columns: number,
+): ListRow[] {
+  const days = Array.from({ length: count }, (_, index) =>
+    dayLabel(comicAt(index)?.addedAt ?? now, now),
+  );
+  return [{ ...LEAD, kind: 'note' }, ...rowsUnderHeadings(days, columns)];
+}
+
+export function ShelfList({ window, leads, selection, actions }: Props) {
+  const frame = useContentFrame();
+  const covers = useCoverColumns();
+  const cards = columnsIn(
+    frame.width,
+    LEAST_CARD_WIDTH * frame.fontScale,
+    COVER.gap,
+  );
+  const { query, count, now } = window;
+  const { shelf } = query;
+  const recent = shelf === 'recent' ? window : null;
+
+  const rows = useMemo(() => {
+    if (recent) {
+      return recentRows(recent, covers.columns);
+    }
+    return shelf === 'reading'
+      ? readingRows(count, cards.columns)
+      : [LEAD, ...rowsOf('covers', covers.columns, 0, count)];
+  }, [cards.columns, count, covers.columns, recent, shelf]);
+
+  const item = (comic: ComicCard) => ({
+    ...actions,
+    comic,
+    isChosen: selection?.has(comic.id),
+  });
+
+  function renderRow(row: ListRow) {
+    switch (row.kind) {
+      case 'lead':
+        return <ShelfLead query={query} leads={leads} actions={actions} />;
+      case 'note':
+        return (
+          <View style={styles.first}>
+            {window.matches > count && (
+              <CapNote shown={count} matches={window.matches} />
+            )}
+          </View>
+        );
+      case 'heading':
+        return <ShelfHeading>{row.heading}</ShelfHeading>;
+      case 'covers':
+        return (
+          <Cells
+            window={window}
+            row={row}
+            ghost={<GhostTile width={covers.width} />}
+          >
+            {comic => (
+              <ComicTile
+                {...item(comic)}
+                width={covers.width}
+                isNew={recent !== null && !isStarted(comic)}
+              />
+            )}
+          </Cells>
+        );
+      default: {
+        const isLatest = row.kind === 'latest';
+        const card = { isLatest, width: isLatest ? frame.width : cards.width };
+        return (
+          <View style={styles.first}>
+            <Cells
+              window={window}
+              row={row}
+              ghost={<GhostReadingCard {...card} />}
+            >
+              {comic => <ReadingCard {...item(comic)} {...card} now={now} />}
+            </Cells>
+          </View>
+        );
+      }
+    }
+  }
+
+  return <ComicList window={window} rows={rows} renderRow={renderRow} />;
+}
+
+const styles = StyleSheet.create({
+  first: { paddingTop: SPACE.xs },
+});

@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ComicTouchable } from '../../components/card/ComicTouchable';
+import { CoverImage } from '../../components/card/CoverImage';
+import { Blank } from '../../components/common/Blank';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { FadeIn } from '../../components/ui/FadeIn';
+import { Icon } from '../../components/ui/Icon';
+import { Type } from '../../components/ui/Type';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useOpenReader } from '../../hooks/useOpenReader';
+import { fileLabel, standingLabel } from '../../rules/labels';
+import type { Database } from '../../services/database/database';
+import { findNextIssue } from '../../services/database/upNext';
+import type { ReaderStore } from '../../stores/reader';
+import { makeStyles, RADIUS, SPACE } from '../../theme';
+import { FavoriteToggle } from './FavoriteToggle';
+
+/** What lies past the last page. Nothing on it happens by itself. */
+export function EndCard({
+  reader,
+  isFavorite,
+}: {
+  reader: ReaderStore;
+  isFavorite: boolean;
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const openReader = useOpenReader();
+  const { id, title } = reader.comic;
+  const found = useLiveQuery(
+    useCallback(
+      async (db: Database) => ({ next: await findNextIssue(db, id) }),
+      [id],
+    ),
+  );
+  const next = found?.next;
+
+  return (
+    <FadeIn style={styles.scrim}>
+      <ScrollView contentContainerStyle={styles.room}>
+        <Pressable
+          role="button"
+          aria-label="Back to the last page"
+          onPress={reader.leaveEnd}
+          style={StyleSheet.absoluteFill}
+        />
+        {found && (
+          <View testID="end-card" style={styles.card}>
+            <Blank icon="checkmark-done" title="Finished" message={title}>
+              <FavoriteToggle
+                comicId={id}
+                isFavorite={isFavorite}
+                kind="edged"
+              />
+              <Button
+                label="Read again"
+                icon="refresh-outline"
+                onPress={reader.readAgain}
+              />
+              <Button
+                label="Close"
+                icon="close"
+                onPress={() => navigation.goBack()}
+              />
+            </Blank>
+            {next && (
+              <ComicTouchable
+                testID="next-issue"
+                aria-label={`Next issue: ${next.title}`}
+                comic={next}
+                onPress={openReader}
+              >
+                <Card style={styles.next}>
+                  <CoverImage comic={next} width={64} />
+                  <View style={styles.words}>
+                    <Type variant="control" tone="accentInk">
+                      Next issue
+                    </Type>
+                    <Type variant="item" numberOfLines={2}>
+                      {next.title}
+                    </Type>
+                    <Type variant="detail" tone="softInk">{`${fileLabel(
+                      next,
+                    )} · ${standingLabel(next)}`}</Type>
+                  </View>
+                  <Icon name="chevron-forward" />
+                </Card>
+              </ComicTouchable>
+            )}
+          </View>
+        )}
+      </ScrollView>
+    </FadeIn>
+  );
+}
+
+const useStyles = makeStyles(palette => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.overArt },
+  room: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACE.l,
+  },
+  card: {
+    width: '100%',
+    maxWidth: 460,
+    padding: SPACE.l,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.surface,
+  },
+  next: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.l,
+    padding: SPACE.m,
+  },
+  words: { flex: 1, gap: SPACE.xs },
+}));
