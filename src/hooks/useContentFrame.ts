@@ -8,7 +8,7 @@ const NARROW_BELOW = 600;
 export function useContentFrame() {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isNarrow = window.width < NARROW_BELOW;
+  const isNarrow = window.width < NARROW_BELOW * window.fontScale;
   const margin = isNarrow ? SPACE.l : SPACE.xxl;
   return {
     isNarrow,

@@ -2,7 +2,11 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useMemo } from 'react';
 import { CrashGuard } from '../components/common/CrashGuard';
+import { AddComicsScreen } from '../screens/Collections/AddComicsScreen';
+import { CollectionScreen } from '../screens/Collections/CollectionScreen';
+import { ComicInfoScreen } from '../screens/ComicInfo/ComicInfoScreen';
 import { ReaderScreen } from '../screens/Reader/ReaderScreen';
+import { NoticesScreen } from '../screens/Settings/NoticesScreen';
 import { PALETTES, usePalette } from '../theme';
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
@@ -43,6 +47,10 @@ export function AppStack() {
               autoHideHomeIndicator: true,
             }}
           />
+          <Stack.Screen name="ComicInfo" component={ComicInfoScreen} />
+          <Stack.Screen name="Collection" component={CollectionScreen} />
+          <Stack.Screen name="AddComics" component={AddComicsScreen} />
+          <Stack.Screen name="Notices" component={NoticesScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -4,7 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { CrashGuard } from '../components/common/CrashGuard';
+import { CollectionsScreen } from '../screens/Collections/CollectionsScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TagsScreen } from '../screens/Tags/TagsScreen';
 import type { TabRoutes } from './routes';
 import { TabDock } from './TabDock';
 
@@ -23,6 +26,9 @@ export function HomeTabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Collections" component={CollectionsScreen} />
+      <Tabs.Screen name="Tags" component={TagsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

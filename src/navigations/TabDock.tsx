@@ -6,6 +6,9 @@ import type { TabRoutes } from './routes';
 
 const GLYPHS = {
   Library: 'library',
+  Collections: 'albums',
+  Tags: 'pricetags',
+  Settings: 'settings',
 } as const satisfies Record<keyof TabRoutes, string>;
 
 export function TabDock({ state, navigation }: BottomTabBarProps) {

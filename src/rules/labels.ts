@@ -22,11 +22,13 @@ export const SORT_NAMES: Record<SortKey, string> = {
   size: 'File size',
 };
 
+export const dateLabel = (time: number) => format(time, 'MMMM d, yyyy');
+
 /** "Today", "Yesterday" or the date, by the local calendar. */
 export function dayLabel(time: number, now: number): string {
   return (
     ['Today', 'Yesterday'][differenceInCalendarDays(now, time)] ??
-    format(time, isSameYear(time, now) ? 'MMMM d' : 'MMMM d, yyyy')
+    (isSameYear(time, now) ? format(time, 'MMMM d') : dateLabel(time))
   );
 }
 

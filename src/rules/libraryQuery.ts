@@ -52,6 +52,16 @@ export const WHOLE_LIBRARY: LibraryQuery = {
   sort: { key: 'title', ascending: true },
 };
 
+export function collectionQuery(collectionId: string): LibraryQuery {
+  return {
+    ...WHOLE_LIBRARY,
+    filters: { ...NO_FILTERS, collectionId },
+    sort: 'manual',
+  };
+}
+
+export const SEARCH_DEBOUNCE_MS = 250;
+
 export const NEWEST_FIRST: Sort = { key: 'addedAt', ascending: false };
 
 export const RECENT_DAYS = 30;

@@ -18,3 +18,14 @@ export function formatCount(count: number): string {
 export function plural(count: number, noun: string): string {
   return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
+
+const BYTE_UNITS = ['kB', 'MB', 'GB', 'TB'];
+
+/** In thousands, as both systems' own storage screens count. */
+export function formatBytes(bytes: number): string {
+  const rounded = Number(bytes.toPrecision(3));
+  const power = Math.floor((String(rounded).length - 1) / 3);
+  return power === 0
+    ? plural(bytes, 'byte')
+    : `${rounded / 1000 ** power} ${BYTE_UNITS[power - 1]}`;
+}

@@ -2,9 +2,11 @@ import { createStore } from 'zustand';
 import {
   type Filters,
   NO_FILTERS,
+  SEARCH_DEBOUNCE_MS,
   type Shelf,
   type Sort,
 } from '../rules/libraryQuery';
+import { without } from '../rules/lists';
 import type { AppSettings } from '../rules/settings';
 import { ignore } from '../services/tasks';
 import type { SettingsStore } from './settings';
@@ -19,8 +21,6 @@ export interface LibraryState {
   /** The chosen comics' ids, or null when the reader is not selecting. */
   selection: ReadonlySet<string> | null;
 }
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 /** How the Library is being looked at. The comics come from the database. */
 export function createLibraryStore(settings: SettingsStore<AppSettings>) {
@@ -64,6 +64,22 @@ export function createLibraryStore(settings: SettingsStore<AppSettings>) {
       );
     },
     filter: (filters: Filters) => changeShown({ filters }),
+    showTag(tagId: string) {
+      clearNarrowing();
+      changeShown({ filters: { ...NO_FILTERS, tagIds: [tagId] } });
+      showShelf('all');
+    },
+    /** For a tag or a collection that has been deleted. */
+    dropFromFilters(id: string) {
+      const { tagIds, collectionId, ...others } = store.getState().filters;
+      changeShown({
+        filters: {
+          ...others,
+          tagIds: without(tagIds, [id]),
+          collectionId: collectionId === id ? null : collectionId,
+        },
+      });
+    },
     sortBy({ key, ascending }: Sort) {
       store.setState({ passingSort: null });
       return settings.change({ librarySort: key, sortAscending: ascending });

@@ -68,3 +68,19 @@ export const READER_BACKGROUNDS = {
   gray: '#55585E',
   white: '#FFFFFF',
 };
+
+/** Stored with each tag, so a value here never changes. */
+export const TAG_COLORS = {
+  Red: '#E5484D',
+  Orange: '#F76B15',
+  Amber: '#E8A33D',
+  Lime: '#7CB518',
+  Green: '#22A06B',
+  Teal: '#12A5A5',
+  Sky: '#38BDF8',
+  Blue: '#3E7BFA',
+  Violet: '#8B5CF6',
+  Pink: '#E85BAF',
+  Brown: '#A1724E',
+  Gray: '#8492A6',
+};

@@ -1,23 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tag } from '../../rules/comic';
-import { RADIUS, SPACE } from '../../theme';
+import { PALETTES, RADIUS, SPACE } from '../../theme';
 
 const DOT = 10;
 
-export function Dot({
-  color,
-  size = DOT,
-  testID,
-}: {
+interface DotProps {
   color: string;
   size?: number;
+  /** Keeps the dot clear on a chip of its own colour. */
+  isRinged?: boolean;
   testID?: string;
-}) {
+}
+
+export function Dot({ color, size = DOT, isRinged, testID }: DotProps) {
   return (
     <View
       testID={testID}
       style={[
         styles.dot,
+        isRinged && styles.ring,
         { width: size, height: size, backgroundColor: color },
       ]}
     />
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
     marginTop: SPACE.xs,
     overflow: 'hidden',
   },
+  ring: { borderWidth: 2, borderColor: PALETTES.light.onAccent },
   dot: { borderRadius: RADIUS.full },
 });

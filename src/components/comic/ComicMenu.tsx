@@ -1,18 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMarking } from '../../hooks/useMarking';
 import { useSheet } from '../../hooks/useSheet';
 import type { ComicCard } from '../../rules/comic';
 import { fileLabel, standingLabel } from '../../rules/labels';
 import { isStarted } from '../../rules/progress';
+import type { Grouping } from '../../services/database/groupings';
 import type { Mark } from '../../services/database/marks';
 import { Sheet, type SheetControl } from '../common/Sheet';
+import { ComicGroupsSheet } from '../groups/ComicGroupsSheet';
 import { Row } from '../ui/Row';
 import { DeleteComicSheet } from './DeleteComicSheet';
 
+interface Props extends SheetControl {
+  comic: ComicCard;
+  /** Given inside a collection, to take the comic out of it. */
+  onTakeOut?(comic: ComicCard): void;
+}
+
 /** The long-press menu. It offers only what would change something. */
-export function ComicMenu({
-  comic,
-  ...control
-}: SheetControl & { comic: ComicCard }) {
+export function ComicMenu({ comic, onTakeOut, ...control }: Props) {
+  const navigation = useNavigation();
+  const grouping = useSheet<Grouping>();
   const markComics = useMarking();
   const deleting = useSheet();
   const then = (action: () => void) => () => {
@@ -41,6 +49,30 @@ export function ComicMenu({
             onPress={mark('favorite')}
           />
         )}
+        <Row
+          icon="albums-outline"
+          label="Add to collection"
+          onPress={then(() => grouping.open('collection'))}
+        />
+        {onTakeOut && (
+          <Row
+            icon="remove-circle-outline"
+            label="Remove from collection"
+            onPress={then(() => onTakeOut(comic))}
+          />
+        )}
+        <Row
+          icon="pricetags-outline"
+          label="Tags"
+          onPress={then(() => grouping.open('tag'))}
+        />
+        <Row
+          icon="create-outline"
+          label="Edit info"
+          onPress={then(() =>
+            navigation.navigate('ComicInfo', { comicId: comic.id }),
+          )}
+        />
         {comic.status === 'reading' && (
           <Row
             icon="pause-outline"
@@ -70,6 +102,13 @@ export function ComicMenu({
           onPress={then(deleting.open)}
         />
       </Sheet>
+      {grouping.subject && (
+        <ComicGroupsSheet
+          {...grouping.control}
+          grouping={grouping.subject}
+          comic={comic}
+        />
+      )}
       <DeleteComicSheet {...deleting.control} comic={comic} />
     </>
   );

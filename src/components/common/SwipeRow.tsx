@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ItemRow, type ItemRowProps } from './ItemRow';
 
-interface Action {
+export interface RowAction {
   label: string;
   icon: IconName;
   kind: 'edged' | 'danger';
@@ -20,7 +20,7 @@ interface Action {
 }
 
 interface RevealedProps {
-  actions: readonly Action[];
+  actions: readonly RowAction[];
   progress: SharedValue<number>;
   row: SwipeableMethods;
 }
@@ -57,7 +57,7 @@ export function SwipeRow({
   actions,
   onPress,
   ...item
-}: ItemRowProps & { actions: readonly Action[] }) {
+}: ItemRowProps & { actions: readonly RowAction[] }) {
   const isAjar = useRef(false);
   return (
     <Swipeable

@@ -1,3 +1,4 @@
+import { useContentFrame } from '../../hooks/useContentFrame';
 import { makeStyles, RADIUS, SPACE, TARGET, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -63,6 +64,15 @@ export function RoundButton({
     >
       <Icon name={icon} size={21} tone={tone} />
     </Touchable>
+  );
+}
+
+/** A capsule in a toolbar, which keeps only its icon in a narrow window. */
+export function ToolButton(props: Props & { icon: IconName }) {
+  return useContentFrame().isNarrow ? (
+    <RoundButton {...props} />
+  ) : (
+    <Button {...props} />
   );
 }
 

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SortSheet } from '../../components/comic/SortSheet';
-import { Button, RoundButton } from '../../components/ui/Button';
+import { ToolButton } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { SearchField } from '../../components/ui/SearchField';
 import { useLaunched } from '../../contexts/launched';
@@ -10,6 +10,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { SHELF_NAMES, SORT_NAMES, sortLabel } from '../../rules/labels';
 import { FIXED_SORTS, SHELVES } from '../../rules/libraryQuery';
 import { SPACE } from '../../theme';
+import { FilterControl } from './FilterControl';
 import type { ShelfQuery } from './useShelves';
 
 const ONE_LINE_FROM = 1080;
@@ -36,10 +37,9 @@ export function LibraryControls({
   counts?: number[];
 }) {
   const { library } = useLaunched();
-  const { width, margin, isNarrow, fontScale } = useContentFrame();
+  const { width, margin, fontScale } = useContentFrame();
   const sorting = useSheet();
   const isOneLine = width >= ONE_LINE_FROM * fontScale;
-  const Action = isNarrow ? RoundButton : Button;
   return (
     <View style={isOneLine && styles.oneLine}>
       <View
@@ -50,13 +50,14 @@ export function LibraryControls({
         ]}
       >
         <Search />
-        <Action
+        <ToolButton
           label={SORT_NAMES[query.sort.key]}
           aria-label={`Sort: ${sortLabel(query.sort)}`}
           icon={query.sort.ascending ? 'arrow-up' : 'arrow-down'}
           disabled={query.shelf in FIXED_SORTS}
           onPress={() => sorting.open()}
         />
+        <FilterControl filters={query.filters} />
       </View>
       <ScrollView
         horizontal

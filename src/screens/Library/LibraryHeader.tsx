@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 import { Header } from '../../components/common/Header';
-import { Button, RoundButton } from '../../components/ui/Button';
+import { ToolButton } from '../../components/ui/Button';
 import { useLaunched } from '../../contexts/launched';
-import { useContentFrame } from '../../hooks/useContentFrame';
 import { batchTitle } from './importWording';
 
 interface Props {
@@ -16,20 +15,23 @@ export function LibraryHeader({ canSelect, onImport, onShowImports }: Props) {
   const batch = useStore(imports, ({ jobs, isReviewed }) =>
     isReviewed ? null : batchTitle(jobs),
   );
-  const Action = useContentFrame().isNarrow ? RoundButton : Button;
   return (
     <Header title="Library">
       {batch !== null && (
-        <Action label={batch} icon="download-outline" onPress={onShowImports} />
+        <ToolButton
+          label={batch}
+          icon="download-outline"
+          onPress={onShowImports}
+        />
       )}
       {canSelect && (
-        <Action
+        <ToolButton
           label="Select"
           icon="checkmark-circle-outline"
           onPress={() => library.select([])}
         />
       )}
-      <Action
+      <ToolButton
         testID="import-button"
         label="Import"
         icon="add"

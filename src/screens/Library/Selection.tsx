@@ -3,10 +3,9 @@ import { BackHandler, Platform } from 'react-native';
 import { Dock, DockButton } from '../../components/common/Dock';
 import { Header } from '../../components/common/Header';
 import { toastFailure } from '../../components/common/Toasts';
-import { Button, RoundButton } from '../../components/ui/Button';
+import { ToolButton } from '../../components/ui/Button';
 import type { IconName } from '../../components/ui/Icon';
 import { useLaunched } from '../../contexts/launched';
-import { useContentFrame } from '../../hooks/useContentFrame';
 import { useMarking } from '../../hooks/useMarking';
 import type { LibraryQuery } from '../../rules/libraryQuery';
 import { formatCount } from '../../rules/text';
@@ -23,7 +22,6 @@ export function SelectionHeader({
   shown: number;
 }) {
   const { library, services } = useLaunched();
-  const Action = useContentFrame().isNarrow ? RoundButton : Button;
 
   useEffect(() => {
     if (Platform.OS === 'android') {
@@ -44,20 +42,20 @@ export function SelectionHeader({
   return (
     <Header title={`${formatCount(selected)} selected`}>
       {selected > 0 && selected >= shown ? (
-        <Action
+        <ToolButton
           label="Select none"
           icon="ellipse-outline"
           onPress={() => library.select([])}
         />
       ) : (
-        <Action
+        <ToolButton
           label="Select all"
           icon="checkmark-done"
           disabled={shown === 0}
           onPress={selectAll}
         />
       )}
-      <Action
+      <ToolButton
         label="Cancel"
         icon="close"
         onPress={() => library.select(null)}

@@ -5,12 +5,10 @@ import {
   ComicList,
   useCoverColumns,
 } from '../../components/card/ComicList';
-import { ComicTile } from '../../components/card/ComicTile';
 import type { ComicItemProps } from '../../components/card/ComicTouchable';
-import { GhostTile } from '../../components/card/GhostTile';
+import { CoverRow } from '../../components/card/CoverGrid';
 import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
-import type { ComicCard } from '../../rules/comic';
 import { dayLabel } from '../../rules/labels';
 import {
   columnsIn,
@@ -18,7 +16,6 @@ import {
   rowsOf,
   rowsUnderHeadings,
 } from '../../rules/listRows';
-import { isStarted } from '../../rules/progress';
 import { COVER, SPACE } from '../../theme';
 import { CapNote } from './CapNote';
 import { GhostReadingCard, ReadingCard } from './ReadingCard';
@@ -81,12 +78,6 @@ export function ShelfList({ window, leads, selection, actions }: Props) {
       : [LEAD, ...rowsOf('covers', covers.columns, 0, count)];
   }, [cards.columns, count, covers.columns, recent, shelf]);
 
-  const item = (comic: ComicCard) => ({
-    ...actions,
-    comic,
-    isChosen: selection?.has(comic.id),
-  });
-
   function renderRow(row: ListRow) {
     switch (row.kind) {
       case 'lead':
@@ -103,19 +94,12 @@ export function ShelfList({ window, leads, selection, actions }: Props) {
         return <ShelfHeading>{row.heading}</ShelfHeading>;
       case 'covers':
         return (
-          <Cells
+          <CoverRow
+            {...actions}
             window={window}
             row={row}
-            ghost={<GhostTile width={covers.width} />}
-          >
-            {comic => (
-              <ComicTile
-                {...item(comic)}
-                width={covers.width}
-                isNew={recent !== null && !isStarted(comic)}
-              />
-            )}
-          </Cells>
+            selection={selection}
+          />
         );
       default: {
         const isLatest = row.kind === 'latest';
@@ -127,7 +111,15 @@ export function ShelfList({ window, leads, selection, actions }: Props) {
               row={row}
               ghost={<GhostReadingCard {...card} />}
             >
-              {comic => <ReadingCard {...item(comic)} {...card} now={now} />}
+              {comic => (
+                <ReadingCard
+                  {...actions}
+                  comic={comic}
+                  isChosen={selection?.has(comic.id)}
+                  {...card}
+                  now={now}
+                />
+              )}
             </Cells>
           </View>
         );

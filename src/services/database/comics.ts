@@ -47,3 +47,10 @@ export function updateProgress(
 export function deleteComic(id: string): Statement {
   return { sql: 'DELETE FROM Comic WHERE id = ?', params: [id] };
 }
+
+export async function measureLibrary(db: Database) {
+  const [totals] = await db.read<{ count: number; bytes: number }>(
+    'SELECT count(*) AS count, total(fileSizeBytes) AS bytes FROM Comic',
+  );
+  return totals;
+}

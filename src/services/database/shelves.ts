@@ -120,19 +120,19 @@ export async function countMatches(
   return row?.matches ?? 0;
 }
 
+const EVERY_ROW = 2 ** 31 - 1;
+
 /** The comics shown from place `start` up to, but not including, `end`. */
 export function listCards(
   db: Database,
   query: LibraryQuery,
   now: number,
-  start: number,
-  end: number,
+  start = 0,
+  end = EVERY_ROW,
 ): Promise<ComicCard[]> {
   const [source, ...params] = rangeOf(query, now, start, end);
   return readCards(db, source, params);
 }
-
-const EVERY_ROW = 2 ** 31 - 1;
 
 /** The id of every comic shown, in order. */
 export async function listIds(

@@ -1,5 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useSettled } from '../../../hooks/useSettled';
 import type { Direction } from '../../../rules/comic';
 import type { Size } from '../../../rules/geometry';
 import { stepOfTap } from '../../../rules/pageLayout';
@@ -48,10 +49,5 @@ const REST_MS = 350;
 
 /** Whether a position has held still for a moment. */
 export function useIsAtRest(position: number): boolean {
-  const [rested, setRested] = useState<number>();
-  useEffect(() => {
-    const timer = setTimeout(() => setRested(position), REST_MS);
-    return () => clearTimeout(timer);
-  }, [position]);
-  return rested === position;
+  return useSettled(position, REST_MS) === position;
 }
