@@ -63,7 +63,7 @@ export function useReloadableQuery<T>(read: Read<T>) {
     latest.current.read = read;
     reload();
   }, [read, reload]);
-  useEffect(() => db.onWrite(reloadIfShown), [db, reloadIfShown]);
+  useLayoutEffect(() => db.onWrite(reloadIfShown), [db, reloadIfShown]);
   useEffect(
     () => navigation.addListener('focus', reload),
     [navigation, reload],

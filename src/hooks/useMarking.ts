@@ -8,7 +8,7 @@ import { applyMark } from '../services/marking';
 const OUTCOMES: Record<Mark, string> = {
   read: 'Marked read',
   unread: 'Marked unread',
-  setAside: 'Set aside',
+  setAside: 'Set aside, with your page kept',
   favorite: 'Added to Favorites',
   unfavorite: 'Removed from Favorites',
 };

@@ -83,17 +83,28 @@ export function standingLabel(comic: ComicCard): string {
   }[comic.status];
 }
 
-/** What a screen reader says of a cover. */
-export function spokenLabel(comic: ComicCard): string {
-  return [
-    comic.title,
+/** The words over the foot of a cover, if it has any. */
+export function coverNote(comic: ComicCard, isNew = false): string | false {
+  return comic.isSetAside ? standingLabel(comic) : isNew && 'New';
+}
+
+/**
+ * What a screen reader says of a comic. Its title and the other words `shown`
+ * come first, so that voice control answers to what can be seen.
+ */
+export function spokenLabel(
+  comic: ComicCard,
+  shown: readonly (string | false)[],
+): string {
+  const facts = [
     comic.format.toUpperCase(),
     comic.status !== 'reading' && plural(comic.pageCount, 'page'),
     standingLabel(comic),
     comic.isFavorite && 'Favorite',
     comic.tags.length > 0 &&
       `Tags: ${comic.tags.map(tag => tag.name).join(', ')}`,
-  ]
+  ];
+  return [comic.title, ...new Set([...shown, ...facts])]
     .filter(Boolean)
     .join(', ');
 }
@@ -107,3 +118,6 @@ export function fileLabel(
 ): string {
   return `${comic.format.toUpperCase()} · ${plural(comic.pageCount, 'page')}`;
 }
+
+export const summaryLabel = (comic: ComicCard) =>
+  `${fileLabel(comic)} · ${standingLabel(comic)}`;

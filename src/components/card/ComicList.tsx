@@ -65,13 +65,12 @@ function PlacedList({ window, rows, renderRow }: Props) {
         row.kind === kept?.kind &&
         kept.first < row.first + Math.max(row.count, 1),
     );
-    return index > 0 || (index === 0 && offset > 0)
-      ? {
-          initialScrollIndex: index,
-          initialScrollIndexParams: { viewOffset: offset },
-        }
-      : {};
+    return { index: Math.max(index, 0), offset: index < 0 ? 0 : offset };
   });
+  // FlashList guesses the height of rows that it has not measured, and loses a
+  // far opening place when the guess changes. So the rest follow once it has.
+  const [hasMeasured, setHasMeasured] = useState(false);
+  const firstRows = rows.slice(0, Math.max(opening.index + 1, 5));
 
   function onScroll({ contentOffset }: NativeScrollEvent) {
     const index = list.current?.getFirstVisibleIndex() ?? 0;
@@ -86,10 +85,14 @@ function PlacedList({ window, rows, renderRow }: Props) {
 
   return (
     <FlashList
-      {...opening}
+      {...(opening.index + opening.offset > 0 && {
+        initialScrollIndex: opening.index,
+        initialScrollIndexParams: { viewOffset: opening.offset },
+      })}
+      onCommitLayoutEffect={() => hasMeasured || setHasMeasured(true)}
       ref={list}
       testID="comic-list"
-      data={rows}
+      data={hasMeasured ? rows : firstRows}
       keyExtractor={keyOf}
       getItemType={kindOf}
       renderItem={({ item }) => renderRow(item)}

@@ -1,13 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { spokenLabel } from '../../rules/labels';
+import { coverNote, spokenLabel } from '../../rules/labels';
 import { SPACE } from '../../theme';
 import { Tick } from '../ui/Tick';
 import { type ComicItemProps, ComicTouchable } from './ComicTouchable';
 import { Cover } from './Cover';
 import { CoverTitle } from './CoverTitle';
-import { TagDots } from './TagDots';
 
 function Tile({
   width,
@@ -18,14 +17,16 @@ function Tile({
   return (
     <ComicTouchable
       {...props}
-      aria-label={spokenLabel(comic) + (isNew ? ', New' : '')}
-      style={{ width }}
+      aria-label={spokenLabel(comic, [
+        comic.format.toUpperCase(),
+        coverNote(comic, isNew),
+      ])}
+      style={[styles.tile, { width }]}
     >
+      <CoverTitle title={comic.title} tags={comic.tags} width={width} />
       <Cover comic={comic} width={width} isNew={isNew}>
         {isChosen !== undefined && <Tick isOn={isChosen} style={styles.tick} />}
       </Cover>
-      <CoverTitle title={comic.title} width={width} />
-      <TagDots tags={comic.tags} />
     </ComicTouchable>
   );
 }
@@ -34,5 +35,7 @@ function Tile({
 export const ComicTile = memo(Tile, isEqual);
 
 const styles = StyleSheet.create({
+  // The title is read first, and drawn under the cover.
+  tile: { flexDirection: 'column-reverse' },
   tick: { position: 'absolute', right: SPACE.s, bottom: SPACE.xl },
 });

@@ -32,7 +32,7 @@ export function ComicTouchable({
   return (
     <Touchable
       testID="comic-tile"
-      aria-label={spokenLabel(comic)}
+      aria-label={spokenLabel(comic, [])}
       {...props}
       role={isChosen === undefined ? 'button' : 'checkbox'}
       aria-checked={isChosen}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ComicCard } from '../../rules/comic';
-import { standingLabel } from '../../rules/labels';
+import { coverNote } from '../../rules/labels';
 import { fractionRead } from '../../rules/progress';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
 import { Icon } from '../ui/Icon';
@@ -19,7 +19,7 @@ interface Props {
 /** A cover with its badge, heart and progress bar. */
 export function Cover({ comic, width, isNew, children }: Props) {
   const styles = useStyles();
-  const note = comic.isSetAside ? standingLabel(comic) : isNew && 'New';
+  const note = coverNote(comic, isNew);
   return (
     <CoverImage comic={comic} width={width}>
       <Type

@@ -64,5 +64,9 @@ const useStyles = makeStyles(palette => ({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: palette.backing,
+    // Many first pages have white margins, which would melt into the screen.
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: palette.edge,
   },
 }));

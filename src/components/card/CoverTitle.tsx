@@ -1,7 +1,9 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import type { Tag } from '../../rules/comic';
 import { breakBeforeEnding } from '../../rules/titleLines';
 import { SPACE, TYPE } from '../../theme';
 import { Type } from '../ui/Type';
+import { TAG_DOTS_HEIGHT, TagDots } from './TagDots';
 
 interface Props {
   title: string;
@@ -37,16 +39,17 @@ export function TwoLineTitle({
   );
 }
 
-/** The title under a cover, in a box of the same height for every comic. */
-export function CoverTitle(props: Props) {
+/** The title and tag dots under a cover, in a box of one height for every comic. */
+export function CoverTitle({
+  tags,
+  ...props
+}: Props & { tags: readonly Tag[] }) {
+  const height =
+    Math.ceil(2 * TYPE.control.lineHeight * fontScale()) + TAG_DOTS_HEIGHT;
   return (
-    <View
-      style={[
-        styles.box,
-        { height: Math.ceil(2 * TYPE.control.lineHeight * fontScale()) },
-      ]}
-    >
+    <View style={[styles.box, { height }]}>
       <TwoLineTitle {...props} variant="control" />
+      <TagDots tags={tags} />
     </View>
   );
 }

@@ -3,7 +3,6 @@ import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { usePalette } from '../../theme';
 import { coverBox } from './CoverImage';
 import { CoverTitle } from './CoverTitle';
-import { TagDots } from './TagDots';
 
 const PULSE: CSSAnimationProperties = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
@@ -29,8 +28,7 @@ export function GhostTile({ width }: { width: number }) {
   return (
     <View>
       <GhostCover width={width} />
-      <CoverTitle title="" width={width} />
-      <TagDots tags={[]} />
+      <CoverTitle title="" tags={[]} width={width} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import type { Tag } from '../../rules/comic';
 import { PALETTES, RADIUS, SPACE } from '../../theme';
 
 const DOT = 10;
+export const TAG_DOTS_HEIGHT = DOT + SPACE.xs;
 
 interface DotProps {
   color: string;
@@ -25,14 +26,16 @@ export function Dot({ color, size = DOT, isRinged, testID }: DotProps) {
   );
 }
 
-/** One line of a fixed height, with or without tags. */
+/** As many as fit on one line. */
 export function TagDots({ tags }: { tags: readonly Tag[] }) {
   return (
-    <View style={styles.line}>
-      {tags.map(tag => (
-        <Dot key={tag.id} testID="tag-dot" color={tag.color} />
-      ))}
-    </View>
+    tags.length > 0 && (
+      <View style={styles.line}>
+        {tags.map(tag => (
+          <Dot key={tag.id} testID="tag-dot" color={tag.color} />
+        ))}
+      </View>
+    )
   );
 }
 

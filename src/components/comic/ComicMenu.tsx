@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMarking } from '../../hooks/useMarking';
 import { useSheet } from '../../hooks/useSheet';
 import type { ComicCard } from '../../rules/comic';
-import { fileLabel, standingLabel } from '../../rules/labels';
+import { summaryLabel } from '../../rules/labels';
 import { isStarted } from '../../rules/progress';
 import type { Grouping } from '../../services/database/groupings';
 import type { Mark } from '../../services/database/marks';
@@ -31,11 +31,7 @@ export function ComicMenu({ comic, onTakeOut, ...control }: Props) {
 
   return (
     <>
-      <Sheet
-        {...control}
-        title={comic.title}
-        subtitle={`${fileLabel(comic)} · ${standingLabel(comic)}`}
-      >
+      <Sheet {...control} title={comic.title} subtitle={summaryLabel(comic)}>
         {comic.isFavorite ? (
           <Row
             icon="heart-dislike-outline"
@@ -77,7 +73,6 @@ export function ComicMenu({ comic, onTakeOut, ...control }: Props) {
           <Row
             icon="pause-outline"
             label="Set aside"
-            subtitle="Leaves the Reading shelf and keeps your page"
             onPress={mark('setAside')}
           />
         )}

@@ -44,8 +44,7 @@ export function Row({
   );
   return props.onPress ? (
     <Touchable
-      aria-label={label}
-      accessibilityHint={subtitle}
+      aria-label={subtitle ? `${label}, ${subtitle}` : label}
       {...props}
       style={styles.row}
     >

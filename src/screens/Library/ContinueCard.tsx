@@ -22,13 +22,14 @@ export function ContinueCard(
   const styles = useStyles();
   const { margin, width } = useContentFrame();
   const { comic } = props;
+  const place = `${standingLabel(comic)} · ${pagesLeftLabel(comic)}`;
   const wordsWidth =
     width - COVER_WIDTH - TARGET - 2 * (SPACE.m + SPACE.l) - SPACE.s;
   return (
     <ComicTouchable
       {...props}
       testID="continue-reading"
-      aria-label={`Continue reading ${comic.title}, ${standingLabel(comic)}`}
+      aria-label={`Continue reading ${comic.title}, ${place}`}
       style={[styles.place, { marginHorizontal: margin }]}
     >
       <Card style={styles.card}>
@@ -41,11 +42,9 @@ export function ContinueCard(
             {comic.title}
           </Type>
           <ProgressBar fraction={fractionRead(comic)} width={wordsWidth} />
-          <Type
-            variant="detail"
-            tone="softInk"
-            numberOfLines={1}
-          >{`${standingLabel(comic)} · ${pagesLeftLabel(comic)}`}</Type>
+          <Type variant="detail" tone="softInk" numberOfLines={1}>
+            {place}
+          </Type>
         </View>
         <View style={styles.go}>
           <Icon name="play" tone="onAccent" />

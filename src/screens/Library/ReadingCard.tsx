@@ -17,6 +17,7 @@ import {
   lastReadLabel,
   pagesLeftLabel,
   seriesLabel,
+  spokenLabel,
   standingLabel,
 } from '../../rules/labels';
 import { fractionRead } from '../../rules/progress';
@@ -62,13 +63,24 @@ export function ReadingCard({
   const wordsWidth = width - size.cover - gap - 2 * (size.padding + 1);
   const titleWidth = wordsWidth - CORNER;
   const isLargest = size === SIZES.largest;
+  const series = seriesLabel(comic);
+  const standing = standingLabel(comic);
+  const left = pagesLeftLabel(comic);
+  const lastRead = lastReadLabel(comic.lastReadAt ?? now, now);
+  const resume = isLargest && isChosen === undefined && 'Resume';
   return (
     <Card style={{ width }}>
       <ComicTouchable
         {...props}
+        aria-label={spokenLabel(comic, [
+          series,
+          standing,
+          left,
+          lastRead,
+          resume,
+        ])}
         style={[styles.card, { gap, padding: size.padding }]}
       >
-        <Cover comic={comic} width={size.cover} />
         <View style={[styles.words, { width: wordsWidth }]}>
           <View style={[styles.naming, { width: titleWidth }]}>
             <TwoLineTitle
@@ -82,12 +94,12 @@ export function ReadingCard({
               numberOfLines={1}
               ellipsizeMode="middle"
             >
-              {seriesLabel(comic)}
+              {series}
             </Type>
             <TagDots tags={comic.tags} />
           </View>
           <Type variant={isLargest ? 'sheet' : 'label'} tone="accentInk">
-            {standingLabel(comic)}
+            {standing}
           </Type>
           {isLargest && (
             <View style={styles.bar}>
@@ -97,22 +109,23 @@ export function ReadingCard({
           <View style={styles.foot}>
             <View style={styles.facts}>
               <Type variant="control" tone="softInk">
-                {pagesLeftLabel(comic)}
+                {left}
               </Type>
               <Type variant="detail" tone="softInk">
-                {lastReadLabel(comic.lastReadAt ?? now, now)}
+                {lastRead}
               </Type>
             </View>
-            {isLargest && onMenu && (
+            {resume && (
               <View style={styles.resume}>
                 <Icon name="play" size={16} tone="onAccent" />
                 <Type variant="label" tone="onAccent">
-                  Resume
+                  {resume}
                 </Type>
               </View>
             )}
           </View>
         </View>
+        <Cover comic={comic} width={size.cover} />
         {isChosen !== undefined && <Tick isOn={isChosen} style={styles.tick} />}
       </ComicTouchable>
       {onMenu && (
@@ -134,7 +147,7 @@ export function ReadingCard({
 const CORNER = 32;
 
 const useStyles = makeStyles(palette => ({
-  card: { flexDirection: 'row', flexGrow: 1 },
+  card: { flexDirection: 'row-reverse', flexGrow: 1 },
   words: { gap: 2, paddingVertical: 2 },
   naming: { flexGrow: 1, gap: 2 },
   bar: { marginTop: SPACE.s, marginBottom: SPACE.m },

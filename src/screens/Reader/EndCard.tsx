@@ -11,7 +11,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Type } from '../../components/ui/Type';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOpenReader } from '../../hooks/useOpenReader';
-import { fileLabel, standingLabel } from '../../rules/labels';
+import { spokenLabel, summaryLabel } from '../../rules/labels';
 import type { Database } from '../../services/database/database';
 import { findNextIssue } from '../../services/database/upNext';
 import type { ReaderStore } from '../../stores/reader';
@@ -69,7 +69,7 @@ export function EndCard({
             {next && (
               <ComicTouchable
                 testID="next-issue"
-                aria-label={`Next issue: ${next.title}`}
+                aria-label={`Next issue: ${spokenLabel(next, [])}`}
                 comic={next}
                 onPress={openReader}
               >
@@ -82,9 +82,9 @@ export function EndCard({
                     <Type variant="item" numberOfLines={2}>
                       {next.title}
                     </Type>
-                    <Type variant="detail" tone="softInk">{`${fileLabel(
-                      next,
-                    )} · ${standingLabel(next)}`}</Type>
+                    <Type variant="detail" tone="softInk">
+                      {summaryLabel(next)}
+                    </Type>
                   </View>
                   <Icon name="chevron-forward" />
                 </Card>

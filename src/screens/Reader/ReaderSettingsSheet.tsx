@@ -83,7 +83,6 @@ export function ReaderSettingsSheet({ comicId, override, ...control }: Props) {
       <SwitchRow
         icon="hand-left-outline"
         label="Tap zones"
-        subtitle="Tap an edge to turn the page"
         {...bind('tapZones')}
       />
       <SwitchRow

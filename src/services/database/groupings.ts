@@ -68,15 +68,14 @@ export function linkComics(
   id: string,
   comicIds: readonly string[],
 ): Statement {
-  const position =
-    ', key + (SELECT coalesce(max(position) + 1, 0) FROM CollectionItem WHERE collectionId = ?1)';
-  return {
-    sql: `INSERT OR IGNORE INTO ${TABLES[grouping].links}
-      SELECT ?1, value${
-        grouping === 'collection' ? position : ''
-      } FROM json_each(?2)`,
-    params: [id, JSON.stringify(comicIds)],
-  };
+  const sql = {
+    collection: `INSERT OR IGNORE INTO CollectionItem (collectionId, comicId, position)
+      SELECT ?1, value, key + (
+        SELECT coalesce(max(position) + 1, 0) FROM CollectionItem WHERE collectionId = ?1
+      ) FROM json_each(?2)`,
+    tag: 'INSERT OR IGNORE INTO ComicTag (tagId, comicId) SELECT ?1, value FROM json_each(?2)',
+  }[grouping];
+  return { sql, params: [id, JSON.stringify(comicIds)] };
 }
 
 export function unlinkComics(
