@@ -23,6 +23,7 @@ class Tablet {
         this.faults.push(`Request to ${url}`);
       }
     });
+    this.context.setDefaultTimeout(30000);
     [this.page] = this.context.pages();
     await this.page.goto(address);
   }
@@ -59,7 +60,7 @@ class Tablet {
         tiles
           .map(tile => ({
             box: tile.getBoundingClientRect(),
-            title: tile.ariaLabel.split(/, (?:PDF|CBZ|CBR)/)[0],
+            title: tile.ariaLabel.split(', ')[0],
           }))
           .sort((a, b) => a.box.y - b.box.y || a.box.x - b.box.x)
           .map(({ title }) => title),
@@ -171,6 +172,31 @@ class Tablet {
     await whileDown?.();
     await send('touchEnd', []);
     await session.detach();
+  }
+
+  async swipeLeft(row) {
+    await row.hover();
+    const { x, y, height } = await row.boundingBox();
+    await this.touch([[x + 320, y + height / 2, x + 20, y + height / 2]]);
+  }
+
+  /** The path of every file in `documents` or in `cache`. */
+  storedFiles(top) {
+    return this.page.evaluate(async name => {
+      const paths = [];
+      async function walk(folder, path) {
+        for await (const item of folder.values()) {
+          await (item.kind === 'file'
+            ? paths.push(path + item.name)
+            : walk(item, `${path}${item.name}/`));
+        }
+      }
+      await walk(
+        await (await navigator.storage.getDirectory()).getDirectoryHandle(name),
+        '',
+      );
+      return paths.sort();
+    }, top);
   }
 
   /** The colour really drawn at a point of the screen. */
