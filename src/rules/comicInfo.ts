@@ -19,14 +19,18 @@ function parseXml(xml: string): unknown {
   }
 }
 
-/** XML that cannot be read gives no fields. */
+const UNDECODED = '\ufffd';
+
+/** XML that cannot be read gives no fields, and garbled text is left out. */
 export function parseComicInfo(xml: string): ComicInfo {
   const document = parseXml(xml);
   const root = isRecord(document) ? document.comicinfo : null;
   return Object.fromEntries(
     Object.entries(isRecord(root) ? root : {}).flatMap(([name, value]) => {
       const first: unknown = Array.isArray(value) ? value[0] : value;
-      return typeof first === 'string' ? [[name, first]] : [];
+      return typeof first === 'string' && !first.includes(UNDECODED)
+        ? [[name, first]]
+        : [];
     }),
   );
 }
