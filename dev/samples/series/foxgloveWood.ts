@@ -110,7 +110,7 @@ export const foxgloveWood: Series = {
       );
     }
   },
-  traveller: leapingFox,
+  traveller: fox,
   cast: { fox, owl },
   script: `
     fox: Owl! Are you awake?

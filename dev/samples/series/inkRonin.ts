@@ -82,22 +82,20 @@ export const inkRonin: Series = {
   paper: '#fff',
   accent: PAPER,
   masthead(pen, story) {
-    const style = { weight: 3, slant: 0.12, edge: PAPER, gap: 1.3 };
-    pen.fill(INK, box(320, 0, 440, 64));
-    write(pen, story.toUpperCase(), [540, 36], 'bold 32px serif', PAPER, 400);
-    display(pen, 'INK', [540, 146, 8.5], {
-      ...style,
-      color: RED,
-      stretch: 2.6,
-      gap: 3,
-    });
-    display(pen, 'RONIN', [500, 312, 13.5], {
-      ...style,
+    const style = {
       color: INK,
+      edge: PAPER,
+      weight: 3,
+      slant: 0.12,
       stretch: 1.75,
-    });
+      gap: 1.3,
+    };
+    pen.fill(INK, box(310, 0, 420, 64));
+    write(pen, story.toUpperCase(), [520, 36], 'bold 32px serif', PAPER, 380);
+    display(pen, 'INK', [520, 146, 9], style);
+    display(pen, 'RONIN', [500, 312, 13.5], style);
   },
-  traveller: crane,
+  traveller: ronin,
   cast: { ronin, crane, koi },
   script: `
     crane: You have walked for three days. Where to?
@@ -160,7 +158,7 @@ export const inkRonin: Series = {
       action(pen) {
         figure(pen, koi, [660, 600, 1.25, 32]);
         waves(pen, 1350);
-        figure(pen, crane, [290, 620, 0.6, 6]);
+        figure(pen, crane, [215, 900, 0.5, -8]);
       },
     },
   ],

@@ -31,7 +31,7 @@ const whale = `
   flat #14121f ${oval(3, 8, 7)}`;
 
 const submarine = `
-  flat #fff6c044 M130 0L620 -170V170Z
+  flat #fff6c02c M130 0L1700 -380V380Z
   ink #f2542d M-130 0L-205 -62V62ZM-45 -70L-35 -125H35L48 -70Z
   limb:10 #ffc933 M0 -130V-170H30
   ink #ffc933 ${oval(0, 0, 158, 84)}

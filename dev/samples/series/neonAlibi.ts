@@ -108,7 +108,7 @@ export const neonAlibi: Series = {
       stretch: 2.6,
     });
   },
-  traveller: car,
+  traveller: detective,
   cast: { detective, car, cat },
   script: `
     The call comes at ten past two. They always do.
