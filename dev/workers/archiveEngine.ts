@@ -40,7 +40,8 @@ export function exposeArchives(
       inTurn(async () => {
         const archive = await archiveAt(path);
         let written = 0;
-        // An engine reports any failure to write as damage, so the cause is kept.
+        // zip.js reports a failed write as damage and UnRAR as success, so the
+        // cause is kept, and overrides either.
         let cause: unknown;
         await writeFile(target, append =>
           archive.extract(entry.index, bytes => {
@@ -55,7 +56,11 @@ export function exposeArchives(
               throw error;
             }
           }),
-        ).catch(error => Promise.reject(cause ?? error));
+        ).finally(() => {
+          if (cause) {
+            throw cause;
+          }
+        });
       }),
     close: path =>
       inTurn(async () => (current?.path === path ? closeCurrent() : undefined)),
