@@ -1,31 +1,35 @@
 import {
   BlobReader,
   configure,
-  ERR_UNSUPPORTED_COMPRESSION,
   ERR_SPLIT_ZIP_FILE,
   ZipReader,
 } from '@zip.js/zip.js';
-import { type Fault, messageOf, UnreadableFile } from '../../src/rules/faults';
+import { messageOf, UnreadableFile } from '../../src/rules/faults';
 import { MEGABYTE } from '../../src/rules/limits';
 import { fileAt } from '../platform/opfs';
 import { exposeArchives } from './archiveEngine';
 
 configure({ useWebWorkers: false, chunkSize: 4 * MEGABYTE });
 
-const FAULTS: Record<string, Fault> = {
-  [ERR_UNSUPPORTED_COMPRESSION]: 'compression',
-  [ERR_SPLIT_ZIP_FILE]: 'split',
-};
+/** Stored, Deflate and Deflate64. */
+const READABLE_METHODS = [0, 8, 9];
 
 function refuse(error: unknown): never {
-  throw new UnreadableFile(FAULTS[messageOf(error)] ?? 'damaged');
+  throw new UnreadableFile(
+    messageOf(error) === ERR_SPLIT_ZIP_FILE ? 'split' : 'damaged',
+  );
 }
 
 exposeArchives(async path => {
   const zip = new ZipReader(new BlobReader(await fileAt(path)), {
-    checkSignature: true,
+    checkCrc32: true,
   });
   const entries = await zip.getEntries().catch(refuse);
+  if (
+    entries.some(entry => !READABLE_METHODS.includes(entry.compressionMethod))
+  ) {
+    throw new UnreadableFile('compression');
+  }
   return {
     list: () => ({
       isSolid: false,
