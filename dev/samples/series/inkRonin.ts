@@ -158,7 +158,7 @@ export const inkRonin: Series = {
       action(pen) {
         figure(pen, koi, [660, 600, 1.25, 32]);
         waves(pen, 1350);
-        figure(pen, crane, [215, 900, 0.5, -8]);
+        figure(pen, crane, [205, 560, 0.44, -4]);
       },
     },
   ],
