@@ -9,6 +9,7 @@ import {
   MAX_ENTRIES,
   MAX_PAGE_BYTES,
 } from '../../rules/limits';
+import type { Wholeness } from '../../rules/rarEnding';
 import { readStart } from '../fileReading';
 import { inDocuments } from '../paths';
 import { withStagedPath } from '../staging';
@@ -43,7 +44,7 @@ function noInfoIfDamaged(error: unknown): ComicInfo {
 export async function readContents(
   services: Services,
   file: ComicFile,
-  mayBeCutShort: boolean,
+  wholeness: Wholeness,
 ): Promise<Contents> {
   const { files, archives } = services.platform;
   const path = inDocuments(files, file.filePath);
@@ -54,6 +55,9 @@ export async function readContents(
   const archive = archives[file.format];
   const { entries, isSolid } = await archive.list(path);
   const pages = pagesOf(entries);
+  if (wholeness === 'cut') {
+    throw new UnreadableFile('damaged');
+  }
 
   const infoEntry = comicInfoEntryOf(entries);
   const info = infoEntry
@@ -64,9 +68,9 @@ export async function readContents(
       }).catch(noInfoIfDamaged)
     : {};
 
-  // Half a RAR lists as a shorter comic. Only the entry that was cut fails.
+  // If the file was cut short, the last entry that it lists fails.
   const lastFile = entries.filter(entry => !entry.isFolder).pop();
-  if (mayBeCutShort && lastFile) {
+  if (wholeness === 'unsure' && lastFile) {
     await withStagedPath(services, target =>
       archive.extract(path, lastFile, target, MAX_PAGE_BYTES),
     );

@@ -1,14 +1,14 @@
 import type { PlatformServices } from '../../platform';
 import type { Format } from '../../rules/comic';
 import { MEGABYTE } from '../../rules/limits';
-import { hasRarEnding, sniffFormat } from '../../rules/sniff';
+import { type Wholeness, wholenessOfRar } from '../../rules/rarEnding';
+import { sniffFormat } from '../../rules/sniff';
 import { withReader } from '../fileReading';
 
 export interface Fingerprint {
   format: Format;
   contentHash: string;
-  /** A RAR without its end block: written by an old tool, or half a download. */
-  mayBeCutShort: boolean;
+  wholeness: Wholeness;
 }
 
 /** Hashing holds the JavaScript thread, so it pauses this often for touches. */
@@ -21,27 +21,30 @@ export function fingerprint(
   onProgress: (bytes: number) => void,
 ): Promise<Fingerprint> {
   return withReader(platform.files, path, async reader => {
-    let chunk = await reader.read(MEGABYTE);
-    const format = sniffFormat(chunk);
+    const first = await reader.read(MEGABYTE);
+    const format = sniffFormat(first);
     const hash = await platform.createSha256();
-    let lastChunk = chunk;
+    let tail: [Uint8Array, Uint8Array] = [new Uint8Array(), new Uint8Array()];
     let bytes = 0;
     let pausedAt = Date.now();
-    while (chunk.length > 0) {
+    for (
+      let chunk = first;
+      chunk.length > 0;
+      chunk = await reader.read(MEGABYTE)
+    ) {
       hash.update(chunk);
       bytes += chunk.length;
+      tail = [tail[1], chunk];
       if (Math.abs(Date.now() - pausedAt) >= WORK_MS) {
         onProgress(bytes);
         await new Promise<void>(resolve => setTimeout(resolve, 0));
         pausedAt = Date.now();
       }
-      lastChunk = chunk;
-      chunk = await reader.read(MEGABYTE);
     }
     return {
       format,
       contentHash: hash.digest(),
-      mayBeCutShort: format === 'cbr' && !hasRarEnding(lastChunk),
+      wholeness: format === 'cbr' ? wholenessOfRar(first, tail) : 'whole',
     };
   });
 }

@@ -32,7 +32,7 @@ export async function shelve(
     const { pageCount, entries, isSolid, info } = await readContents(
       services,
       file,
-      staged.mayBeCutShort,
+      staged.wholeness,
     );
     // Without a cover the shelf draws a placeholder, and tries again itself.
     await writeCover(services, { ...file, entries }).catch(ignore);
