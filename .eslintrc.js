@@ -22,6 +22,31 @@ const forbid = (files, ...patterns) => ({
 });
 const views = ['screens', 'navigations', 'components', 'hooks', 'contexts'];
 
+// Node and Chromium have these, so no test would miss them.
+const NOT_IN_HERMES = 'Hermes, the engine on the tablet, lacks this.';
+const missingGlobals = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'Iterator',
+  'SharedArrayBuffer',
+  'WebAssembly',
+];
+const missingProperties = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({ object: 'Intl', property })),
+];
+
 module.exports = {
   root: true,
   extends: '@react-native',
@@ -55,6 +80,19 @@ module.exports = {
             selector: "Literal[value='web'], Property[key.name='web']",
             message: 'The app never asks whether it runs in a browser.',
           },
+          { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+        ],
+        'no-restricted-globals': [
+          'error',
+          ...missingGlobals.map(name => ({ name, message: NOT_IN_HERMES })),
+          ...['fetch', 'WebSocket', 'XMLHttpRequest'].map(name => ({
+            name,
+            message: 'The app makes no network calls.',
+          })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...missingProperties.map(use => ({ ...use, message: NOT_IN_HERMES })),
         ],
       },
     },
@@ -64,5 +102,9 @@ module.exports = {
     forbid(['src/services/**'], react, layers(...views, 'stores')),
     forbid(['src/rules/**'], react, layers(...views, 'stores', 'services')),
     forbid(['src/platform/**'], layers(...views, 'stores', 'services')),
+    forbid(['src/platform/device/**'], layers(...views, 'stores'), {
+      group: ['**/services/*', '!**/services/paths', '!**/services/tasks'],
+      message: 'An adapter only translates.',
+    }),
   ],
 };
