@@ -1,6 +1,6 @@
 /* eslint-env jest */
 const fs = require('node:fs');
-const { UnreadableFile } = require('../../src/rules/faults');
+const { failureOf } = require('../device/failureOf');
 const { setUpHost } = require('./hostReader');
 const { writeStoredRar } = require('./storedRar');
 
@@ -8,11 +8,6 @@ const GIGABYTE = 2 ** 30;
 const host = setUpHost();
 const fixture = name => `${__dirname}/../fixtures/${name}.cbr`;
 const made = entries => writeStoredRar(`${host.folder}/made.cbr`, entries);
-const failureOf = promise =>
-  promise.then(
-    () => 'none',
-    error => (error instanceof UnreadableFile ? error.fault : error.message),
-  );
 
 function altered(name, change) {
   const path = `${host.folder}/altered.cbr`;
