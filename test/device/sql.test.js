@@ -1,4 +1,4 @@
-const initSqlJs = require('sql.js/dist/sql-asm.js');
+const initSqlJs = require('sql.js');
 const { createDatabaseOpener } = require('../../src/platform/device/sql');
 const { openDatabase } = require('../../src/services/database/database');
 const { setUpStorage } = require('./fakes/storage');
