@@ -72,6 +72,11 @@ module.exports = {
       env: { browser: true, node: true, es2022: true },
     },
     {
+      // A Playwright fixture calls `use`, which is not React's.
+      files: ['test/e2e/**'],
+      rules: { 'react-hooks/rules-of-hooks': 'off' },
+    },
+    {
       files: ['App.tsx', 'src/**'],
       rules: {
         'no-restricted-syntax': [
