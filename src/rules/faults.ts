@@ -8,6 +8,7 @@ const FAULTS = {
   'locked-pdf': 'It needs a password to open.',
   split: 'It is one part of a split archive.',
   compression: 'It uses an unknown compression method.',
+  'large-dictionary': 'Its RAR dictionary is past the limit of 256 MB.',
   'too-many-entries': 'It is past the limit of 20,000 entries.',
   'page-too-large': 'A page is past the limit of 256 MB unpacked.',
   'too-many-pixels': 'The image is past the limit of 80 megapixels.',

@@ -168,7 +168,7 @@ test('a listing stops just past the limit on entries', async () => {
 
 test.each([
   [256, 'none'],
-  [512, 'compression'],
+  [512, 'large-dictionary'],
 ])('with a dictionary of %d MB the fault is %s', async (megabytes, fault) => {
   const normalMethod = 3 * 2 ** 7;
   const compression = normalMethod + Math.log2(megabytes * 8) * 2 ** 10;

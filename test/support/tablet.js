@@ -190,11 +190,11 @@ class Tablet {
   storedFiles(top) {
     return this.page.evaluate(async name => {
       const paths = [];
-      async function walk(folder, path) {
+      async function walk(folder, prefix) {
         for await (const item of folder.values()) {
           await (item.kind === 'file'
-            ? paths.push(path + item.name)
-            : walk(item, `${path}${item.name}/`));
+            ? paths.push(prefix + item.name)
+            : walk(item, `${prefix}${item.name}/`));
         }
       }
       await walk(

@@ -100,6 +100,7 @@ export function Sheet({
       deviceWidth={window.width}
       deviceHeight={window.height}
       statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -11,7 +11,7 @@ const FAULTS: Record<string, Fault> = {
   locked: 'locked-archive',
   split: 'split',
   'too-large': 'page-too-large',
-  'large-dictionary': 'compression',
+  'large-dictionary': 'large-dictionary',
   'unknown-method': 'compression',
   damaged: 'damaged',
 };

@@ -9,6 +9,19 @@ import { messageOf } from '../../rules/faults';
 import { NewerLibrary } from '../../services/database/migrations';
 import { launch, type Launched } from '../../stores';
 
+const running = new WeakMap<PlatformServices, Promise<Launched>>();
+
+/**
+ * Android mounts the app again after a change of font size or language. A
+ * second launch would take a running import's files for leftovers.
+ */
+function launchOnce(platform: PlatformServices): Promise<Launched> {
+  const launching = running.get(platform) ?? launch(platform);
+  running.set(platform, launching);
+  launching.catch(() => running.delete(platform));
+  return launching;
+}
+
 /** Shows its children once the library is open, or says why it will not open. */
 export function LaunchGate({
   platform,
@@ -28,7 +41,7 @@ export function LaunchGate({
         toastFailure('Your place is not saved yet, and will be tried again'),
       );
     }
-    launch(platform).then(
+    launchOnce(platform).then(
       launched => setOutcome({ launched }),
       error => setOutcome({ error }),
     );
