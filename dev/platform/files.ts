@@ -1,8 +1,15 @@
 import type { FileStore, FolderItem } from '../../src/platform/files';
 import { folderOf } from '../../src/services/paths';
+import { ignore } from '../../src/services/tasks';
 import { fileAt, folderAt, handleAt, nameOf } from './opfs';
 
 declare global {
+  interface ReadableStreamBYOBReader {
+    read(
+      view: Uint8Array,
+      options: { min: number },
+    ): Promise<ReadableStreamReadResult<Uint8Array>>;
+  }
   interface FileSystemFileHandle {
     move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
   }
@@ -57,16 +64,13 @@ export const files: FileStore = {
       .then(folder => folder.removeEntry(nameOf(path), { recursive: true }))
       .catch(ifMissing(undefined)),
   async open(path) {
-    const file = await fileAt(path);
-    let position = 0;
+    const reader = (await fileAt(path)).stream().getReader({ mode: 'byob' });
     return {
-      async read(length) {
-        position += length;
-        return new Uint8Array(
-          await file.slice(position - length, position).arrayBuffer(),
-        );
+      async read(length, spare = new Uint8Array(length)) {
+        const { value } = await reader.read(spare, { min: length });
+        return value ?? new Uint8Array();
       },
-      close() {},
+      close: () => reader.cancel().catch(ignore),
     };
   },
   async freeSpace() {

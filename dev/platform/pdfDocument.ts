@@ -36,6 +36,7 @@ export async function loadDocument(path: string): Promise<PDFDocumentProxy> {
     range: new FileRanges(await fileAt(path)),
     disableAutoFetch: true,
     disableStream: true,
+    isImageDecoderSupported: true,
     cMapUrl: assets('cmaps'),
     iccUrl: assets('iccs'),
     standardFontDataUrl: assets('standard_fonts'),

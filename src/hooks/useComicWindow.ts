@@ -9,6 +9,7 @@ import { useReloadableQuery } from './useLiveQuery';
 /** How far a list has been scrolled. The list keeps it up to date. */
 interface ScrollPlace {
   queryKey: string;
+  /** The first row in view, unless the list is at its top. */
   row?: ListRow;
   offset?: number;
 }
@@ -22,10 +23,10 @@ export interface ComicWindow {
   count: number;
   place: ScrollPlace;
   comicAt(index: number): ComicCard | undefined;
-  onScrolled(row: ListRow, offset: number): void;
+  onScrolled(row: ListRow | undefined, offset: number): void;
 }
 
-const STEP = 48;
+const STEP = 36;
 export const MAX_LOADED = 4 * STEP;
 
 const startFor = (row?: ListRow) =>
@@ -41,12 +42,17 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
       const name = `${query.shelf} ${isNarrowed(query)}`;
       const queryKey = JSON.stringify(query);
       const kept = places.get(name);
-      const place = kept?.queryKey === queryKey ? kept : { queryKey };
+      const place: ScrollPlace =
+        kept?.queryKey === queryKey ? kept : { queryKey };
       places.set(name, place);
 
+      const counting = countMatches(db, query, now);
+      if (place.row && place.row.first >= (await counting)) {
+        place.row = undefined;
+      }
       const start = startFor(place.row);
       const [matches, cards] = await Promise.all([
-        countMatches(db, query, now),
+        counting,
         listCards(db, query, now, start, start + MAX_LOADED),
       ]);
       return { query, now, matches, place, start, cards };

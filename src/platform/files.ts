@@ -7,8 +7,11 @@ export interface FolderItem {
 }
 
 export interface ByteReader {
-  /** The next bytes, at most `length`. Empty at the end of the file. */
-  read(length: number): Promise<Uint8Array>;
+  /**
+   * The next `length` bytes, or as many as are left. `spare` is an earlier
+   * result of that length, which may be overwritten.
+   */
+  read(length: number, spare?: Uint8Array): Promise<Uint8Array>;
   close(): void;
 }
 

@@ -12,12 +12,15 @@ const RAR5_ENDS = [
 const VERSION_BYTE = 6;
 const MAX_PADDING = 128 * 1024;
 
-/** The file's last two chunks come apart, and padding may follow the block. */
+export const RAR_HEAD_LENGTH = VERSION_BYTE + 1;
+
+/** Takes the file's start, its last chunk, and the chunk before that one. */
 export function wholenessOfRar(
-  first: Uint8Array,
-  [before, last]: readonly [Uint8Array, Uint8Array],
+  head: Uint8Array,
+  last: ArrayLike<number> = [],
+  before: ArrayLike<number> = [],
 ): Wholeness {
-  const isRar5 = first[VERSION_BYTE] === 1;
+  const isRar5 = head[VERSION_BYTE] === 1;
   const blocks = isRar5 ? RAR5_ENDS : [RAR4_END];
   const byteAt = (at: number) =>
     at < 0 ? before[before.length + at] : last[at];

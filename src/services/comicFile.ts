@@ -43,3 +43,10 @@ export function closeComicFile(
     file.format === 'pdf' ? platform.pdf : platform.archives[file.format];
   return reader.close(inDocuments(platform.files, file.filePath)).catch(ignore);
 }
+
+export async function isFileMissing(
+  { files }: PlatformServices,
+  file: ComicFile,
+): Promise<boolean> {
+  return !(await files.exists(inDocuments(files, file.filePath)));
+}

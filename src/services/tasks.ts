@@ -42,3 +42,27 @@ export function createListeners<Args extends unknown[]>() {
     tell: (...args: Args) => listeners.forEach(listener => listener(...args)),
   };
 }
+
+const WORK_MS = 8;
+
+/**
+ * For a long loop on the JavaScript thread. Awaiting the function pauses only
+ * when timers, and so touches, have been kept waiting.
+ */
+export function createBreather(): () => Promise<void> {
+  let waiting: { since: number; served: Promise<void> } | undefined;
+  return async () => {
+    waiting ??= {
+      since: Date.now(),
+      served: new Promise(resolve =>
+        setTimeout(() => {
+          waiting = undefined;
+          resolve();
+        }, 0),
+      ),
+    };
+    if (Math.abs(Date.now() - waiting.since) >= WORK_MS) {
+      await waiting.served;
+    }
+  };
+}

@@ -3,7 +3,8 @@ import type { PickedFile } from '../platform/picker';
 import { describeImportFailure, type ImportFailure } from '../rules/faults';
 import { inNaturalOrder } from '../rules/naturalOrder';
 import type { Services } from '../services';
-import { importComic, type Imported } from '../services/importing/importComic';
+import { importComic } from '../services/importing/importComic';
+import type { Imported } from '../services/importing/shelve';
 import { createSerial, ignore } from '../services/tasks';
 
 export interface ImportJob extends Partial<ImportFailure>, Partial<Imported> {
@@ -23,8 +24,8 @@ interface Batch {
 export const isSettled = (job: ImportJob) =>
   job.state === 'done' || job.state === 'failed';
 
-/** Smaller steps of a progress bar are not worth drawing. */
-const PROGRESS_STEP = 0.02;
+/** Drawing progress more often than this would slow the import. */
+const PROGRESS_MS = 250;
 
 export function createImportQueue(services: Services) {
   const store = createStore<Batch>(() => ({ jobs: [], isReviewed: true }));
@@ -33,14 +34,19 @@ export function createImportQueue(services: Services) {
 
   async function run(queued: ImportJob, file: PickedFile): Promise<ImportJob> {
     let job = queued;
+    let updatedAt = 0;
     function update(changes: Partial<ImportJob>) {
       job = { ...job, ...changes };
+      updatedAt = Date.now();
       store.setState(({ jobs }) => ({
         jobs: jobs.map(other => (other.id === job.id ? job : other)),
       }));
     }
     function onStep(state: ImportJob['state'], fraction: number) {
-      if (state !== job.state || fraction - job.fraction >= PROGRESS_STEP) {
+      if (
+        state !== job.state ||
+        Math.abs(Date.now() - updatedAt) >= PROGRESS_MS
+      ) {
         update({ state, fraction });
       }
     }

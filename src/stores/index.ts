@@ -2,6 +2,7 @@ import type { PlatformServices } from '../platform';
 import { APP_CHOICES, READER_CHOICES } from '../rules/settings';
 import { startServices } from '../services';
 import { createCoverRepair } from '../services/covers';
+import { createStandby } from '../services/reading/standby';
 import { createImportQueue } from './importQueue';
 import { createLibraryStore } from './library';
 import { loadSettings } from './settings';
@@ -21,6 +22,7 @@ export async function launch(platform: PlatformServices) {
     library: createLibraryStore(appSettings),
     imports: createImportQueue(services),
     repairCover: createCoverRepair(services),
+    standby: createStandby(services),
     sheetTurns: createSheetTurns(),
   };
 }

@@ -1,11 +1,13 @@
 import { createStore } from 'zustand';
 import type { Size } from '../rules/geometry';
+import { openingProgress } from '../rules/progress';
 import type { Services } from '../services';
-import { isFileMissing, type OpenedComic } from '../services/reading/openComic';
+import { isFileMissing } from '../services/comicFile';
 import {
   createPageLoader,
   type LoadedPage,
 } from '../services/reading/pageLoader';
+import type { ReadyComic } from '../services/reading/standby';
 import { ignore } from '../services/tasks';
 
 export interface PagesState {
@@ -16,13 +18,25 @@ export interface PagesState {
 }
 
 /** The images of one open comic. */
-export function createPagesStore(services: Services, opened: OpenedComic) {
+export function createPagesStore(services: Services, opened: ReadyComic) {
+  const { comic, openingImage } = opened;
   const store = createStore<PagesState>(() => ({
-    loaded: new Map(),
+    loaded: new Map(
+      openingImage && [
+        [openingProgress(comic).currentPage, { image: openingImage }],
+      ],
+    ),
     sizes: opened.sizes,
-    isMissing: opened.isMissing,
+    isMissing: false,
   }));
   const redrawn = new Set<number>();
+
+  function lookForFile() {
+    isFileMissing(services.platform, comic).then(
+      isMissing => store.setState({ isMissing }),
+      ignore,
+    );
+  }
 
   function receive(page: number, result: LoadedPage) {
     const { image } = result;
@@ -37,10 +51,7 @@ export function createPagesStore(services: Services, opened: OpenedComic) {
           : sizes,
     }));
     if (!image) {
-      isFileMissing(services, opened.comic).then(
-        isMissing => store.setState({ isMissing }),
-        ignore,
-      );
+      lookForFile();
     }
   }
 
@@ -51,6 +62,7 @@ export function createPagesStore(services: Services, opened: OpenedComic) {
   }
 
   const loader = createPageLoader(services, opened, receive);
+  lookForFile();
 
   function retry(page: number) {
     keep(other => other !== page);
@@ -59,6 +71,7 @@ export function createPagesStore(services: Services, opened: OpenedComic) {
 
   return {
     ...store,
+    sharedUri: openingImage?.slices[0]?.uri,
     retry,
     want(pages: readonly number[]) {
       loader.want(pages);

@@ -19,7 +19,7 @@ import {
 } from '../rules/spreads';
 import { layOutStrip } from '../rules/strip';
 import type { Services } from '../services';
-import type { OpenedComic } from '../services/reading/openComic';
+import type { ReadyComic } from '../services/reading/standby';
 import { createPagesStore } from './pages';
 
 /** A spread and its place on the pager's track. Each turn moves one slot. */
@@ -41,7 +41,7 @@ export interface ReaderState extends Slotted {
 /** The reader's place in one open comic. */
 export function createReaderStore(
   services: Services,
-  opened: OpenedComic,
+  opened: ReadyComic,
   startMode: Mode,
 ) {
   const { comic } = opened;

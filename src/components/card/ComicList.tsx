@@ -3,12 +3,14 @@ import {
   Fragment,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useRef,
   useState,
 } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
+import { useSettled } from '../../hooks/useSettled';
 import type { ComicCard } from '../../rules/comic';
 import { columnsIn, type ListRow } from '../../rules/listRows';
 import { COVER, SPACE } from '../../theme';
@@ -72,15 +74,20 @@ function PlacedList({ window, rows, renderRow }: Props) {
   const [hasMeasured, setHasMeasured] = useState(false);
   const firstRows = rows.slice(0, Math.max(opening.index + 1, 5));
 
+  // Rows beyond the screen wait until those on it have been drawn.
+  const isShown = useSettled(window.place, 100) === window.place;
+  const renderItem = useCallback(
+    ({ item }: { item: ListRow }) => renderRow(item),
+    [renderRow],
+  );
+
   function onScroll({ contentOffset }: NativeScrollEvent) {
     const index = list.current?.getFirstVisibleIndex() ?? 0;
-    const row = rows[index];
-    if (row) {
-      window.onScrolled(
-        row,
-        contentOffset.y - (list.current?.getLayout(index)?.y ?? 0),
-      );
-    }
+    const top = list.current?.getLayout(index)?.y ?? 0;
+    window.onScrolled(
+      contentOffset.y > 0 ? rows[index] : undefined,
+      contentOffset.y - top,
+    );
   }
 
   return (
@@ -90,12 +97,13 @@ function PlacedList({ window, rows, renderRow }: Props) {
         initialScrollIndexParams: { viewOffset: opening.offset },
       })}
       onCommitLayoutEffect={() => hasMeasured || setHasMeasured(true)}
+      drawDistance={isShown ? undefined : 0}
       ref={list}
       testID="comic-list"
       data={hasMeasured ? rows : firstRows}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      renderItem={({ item }) => renderRow(item)}
+      renderItem={renderItem}
       onScroll={event => onScroll(event.nativeEvent)}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -107,7 +115,14 @@ function PlacedList({ window, rows, renderRow }: Props) {
 /** A virtualized list that opens where its query was last scrolled to. */
 export function ComicList(props: Props) {
   const { columns } = useCoverColumns();
-  return <PlacedList key={columns + props.window.place.queryKey} {...props} />;
+  const { place } = props.window;
+  const [shown, setShown] = useState({ place, mounting: 0 });
+  if (shown.place !== place) {
+    // From the top of one query to the top of the next, the cells are reused.
+    const mustMove = Boolean(shown.place.row ?? place.row);
+    setShown({ place, mounting: shown.mounting + Number(mustMove) });
+  }
+  return <PlacedList key={`${columns} ${shown.mounting}`} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Bar from 'react-native-progress/Bar';
 import { type Tone, usePalette } from '../../theme';
 
@@ -12,22 +13,19 @@ interface Props {
 
 const HEIGHT = 6;
 
-export function ProgressBar({
-  fraction,
-  width,
-  tone = 'accentInk',
-  trackTone = 'edge',
-}: Props) {
-  const palette = usePalette();
-  return (
-    <Bar
-      progress={fraction}
-      width={width ?? null}
-      height={HEIGHT}
-      animated={false}
-      borderWidth={0}
-      color={palette[tone]}
-      unfilledColor={palette[trackTone]}
-    />
-  );
-}
+export const ProgressBar = memo(
+  ({ fraction, width, tone = 'accentInk', trackTone = 'edge' }: Props) => {
+    const palette = usePalette();
+    return (
+      <Bar
+        progress={fraction}
+        width={width ?? null}
+        height={HEIGHT}
+        animated={false}
+        borderWidth={0}
+        color={palette[tone]}
+        unfilledColor={palette[trackTone]}
+      />
+    );
+  },
+);

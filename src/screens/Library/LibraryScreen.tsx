@@ -13,6 +13,7 @@ import { LibraryHeader } from './LibraryHeader';
 import { SelectionBar, SelectionHeader } from './Selection';
 import { ShelfBlank, ShelfLoading } from './ShelfBlank';
 import { type ShelfActions, ShelfList } from './ShelfList';
+import { Standby } from './Standby';
 import { useImporting } from './useImporting';
 import { useLibraryQuery, useShelfCounts, useShelfLeads } from './useShelves';
 
@@ -74,6 +75,7 @@ export function LibraryScreen() {
       )}
       <LibraryControls query={query} counts={counts} />
       {shelf()}
+      {leads?.latest && <Standby comicId={leads.latest.id} />}
       {selection && <SelectionBar selection={selection} />}
       <ImportSheet {...importing.sheet} onImport={importing.pick} />
       {menu.subject && <ComicMenu {...menu.control} comic={menu.subject} />}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Cells,
@@ -41,7 +41,7 @@ function readingRows(count: number, columns: number): ListRow[] {
   ];
   return [
     ...rowsOf('latest', 1, 0, 1),
-    LEAD,
+    { ...LEAD, first: 1 },
     ...(count > 1 ? others : []),
     ...rowsOf('cards', columns, 1, count),
   ];
@@ -57,7 +57,7 @@ function recentRows(
   return [{ ...LEAD, kind: 'note' }, ...rowsUnderHeadings(days, columns)];
 }
 
-export function ShelfList({ window, leads, selection, actions }: Props) {
+function Shelf({ window, leads, selection, actions }: Props) {
   const frame = useContentFrame();
   const covers = useCoverColumns();
   const cards = columnsIn(
@@ -129,6 +129,8 @@ export function ShelfList({ window, leads, selection, actions }: Props) {
 
   return <ComicList window={window} rows={rows} renderRow={renderRow} />;
 }
+
+export const ShelfList = memo(Shelf);
 
 const styles = StyleSheet.create({
   first: { paddingTop: SPACE.xs },

@@ -11,19 +11,20 @@ import { useContentFrame } from '../../hooks/useContentFrame';
 import type { ComicCard } from '../../rules/comic';
 import { fileLabel } from '../../rules/labels';
 import { dismissUpNext, restoreUpNext } from '../../services/database/upNext';
-import { SPACE } from '../../theme';
+import { SPACE, TARGET } from '../../theme';
 import { ShelfHeading } from './ShelfHeading';
 import type { ShelfActions } from './ShelfList';
 
 const COVER_WIDTH = 64;
 const WORDS_WIDTH = 152;
+const ENTRY_WIDTH = COVER_WIDTH + WORDS_WIDTH + TARGET + 3 * SPACE.m;
 
 export function UpNextStrip({
   comics,
   ...actions
 }: ShelfActions & { comics: readonly ComicCard[]; disabled: boolean }) {
   const { db } = useLaunched().services;
-  const { margin } = useContentFrame();
+  const { margin, width } = useContentFrame();
 
   const dismiss = (comic: ComicCard) =>
     dismissUpNext(db, comic.id).then(
@@ -40,7 +41,7 @@ export function UpNextStrip({
       <FlatList
         horizontal
         data={comics}
-        initialNumToRender={5}
+        initialNumToRender={Math.ceil(width / ENTRY_WIDTH)}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={[styles.strip, { paddingHorizontal: margin }]}

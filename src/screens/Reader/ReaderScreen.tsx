@@ -4,23 +4,27 @@ import { useStore } from 'zustand';
 import { useLaunched } from '../../contexts/launched';
 import type { StackScreenProps } from '../../navigations/routes';
 import type { Size } from '../../rules/geometry';
-import { openComic, type OpenedComic } from '../../services/reading/openComic';
+import { openComic } from '../../services/reading/openComic';
+import type { ReadyComic } from '../../services/reading/standby';
 import { READER_BACKGROUNDS } from '../../theme';
 import { Sitting } from './Sitting';
 import { SystemChrome } from './SystemChrome';
 
-function useOpenedComic(comicId: string): OpenedComic | undefined {
-  const { services } = useLaunched();
+function useOpenedComic(comicId: string): ReadyComic | undefined {
+  const { services, standby } = useLaunched();
   const [outcome, setOutcome] = useState<{
-    opened?: OpenedComic;
+    opened?: ReadyComic;
     error?: unknown;
-  }>({});
+  }>(() => ({ opened: standby.take(comicId) }));
+  const isOpen = outcome.opened?.comic.id === comicId;
   useLayoutEffect(() => {
-    openComic(services, comicId).then(
-      opened => setOutcome({ opened }),
-      error => setOutcome({ error }),
-    );
-  }, [comicId, services]);
+    if (!isOpen) {
+      openComic(services, comicId).then(
+        opened => setOutcome({ opened }),
+        error => setOutcome({ error }),
+      );
+    }
+  }, [comicId, isOpen, services]);
   if ('error' in outcome) {
     throw outcome.error;
   }

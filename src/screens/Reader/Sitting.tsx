@@ -6,7 +6,7 @@ import { useSheet } from '../../hooks/useSheet';
 import type { Size } from '../../rules/geometry';
 import { modeOf } from '../../rules/pageLayout';
 import type { ReaderSettings } from '../../rules/settings';
-import type { OpenedComic } from '../../services/reading/openComic';
+import type { ReadyComic } from '../../services/reading/standby';
 import { ignore } from '../../services/tasks';
 import { createReaderStore } from '../../stores/reader';
 import { BookmarksSheet } from './BookmarksSheet';
@@ -19,7 +19,7 @@ import { PagedViewer } from './viewers/PagedViewer';
 import { VerticalViewer } from './viewers/VerticalViewer';
 
 interface Props {
-  opened: OpenedComic;
+  opened: ReadyComic;
   settings: ReaderSettings;
   screen: Size;
 }

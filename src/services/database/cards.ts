@@ -1,14 +1,15 @@
 import type { SqlValue } from '../../platform/sql';
-import { CARD_FIELDS, type ComicCard, type Tag } from '../../rules/comic';
+import { CARD_FIELDS, type ComicCard } from '../../rules/comic';
 import type { Database } from './database';
 import type { Stored } from './statements';
 
-type CardRow = Stored<Omit<ComicCard, 'tags'>> & { tags: string };
+const FIELDS = CARD_FIELDS.map(field => `'${field}', Comic.${field}`).join();
 
-const CARD_COLUMNS = `${CARD_FIELDS.map(field => `Comic.${field}`).join()}, (
+// One text value crosses from SQLite far sooner than fifteen columns do.
+const CARD = `json_object(${FIELDS}, 'tags', json((
   SELECT json_group_array(json_object('id', Tag.id, 'name', name, 'color', color) ORDER BY nameKey)
   FROM ComicTag JOIN Tag ON Tag.id = tagId WHERE comicId = Comic.id
-) AS tags`;
+)))`;
 
 /** `source` is a query from its FROM on, with the Comic table unaliased. */
 export async function readCards(
@@ -16,14 +17,16 @@ export async function readCards(
   source: string,
   params?: readonly SqlValue[],
 ): Promise<ComicCard[]> {
-  const rows = await db.read<CardRow>(
-    `SELECT ${CARD_COLUMNS} ${source}`,
+  const rows = await db.read<{ json: string }>(
+    `SELECT ${CARD} AS json ${source}`,
     params,
   );
-  return rows.map(row => ({
-    ...row,
-    isFavorite: row.isFavorite === 1,
-    isSetAside: row.isSetAside === 1,
-    tags: JSON.parse(row.tags) as Tag[],
-  }));
+  return rows.map(({ json }) => {
+    const card = JSON.parse(json) as Stored<ComicCard>;
+    return {
+      ...card,
+      isFavorite: card.isFavorite === 1,
+      isSetAside: card.isSetAside === 1,
+    };
+  });
 }

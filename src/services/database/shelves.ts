@@ -15,53 +15,68 @@ import { IN_LIST } from './statements';
 
 type Clause = [sql: string, ...params: SqlValue[]];
 
+const anyOf = (sql: string, values: readonly string[]): Clause[] =>
+  values.length > 0 ? [[sql, JSON.stringify(values)]] : [];
+
+const given = (sql: string, value: SqlValue): Clause[] =>
+  value ? [[sql, value]] : [];
+
+const allOf = (clauses: Clause[]): Clause[] =>
+  clauses.length > 0
+    ? [
+        [
+          clauses.map(([sql]) => sql).join(' AND '),
+          ...clauses.flatMap(([, ...params]) => params),
+        ],
+      ]
+    : [];
+
 /**
  * Answers a condition from its own narrow index. The plus keeps SQLite walking
  * the index of the sort, so it reads only the rows that it returns.
  */
-const among = (condition: string) =>
-  `+importOrder IN (SELECT importOrder FROM Comic WHERE ${condition})`;
-
-const anyOf = (sql: string, values: readonly string[]): Clause[] =>
-  values.length > 0 ? [[sql, JSON.stringify(values)]] : [];
-
-const given = (sql: string, value: string | null): Clause[] =>
-  value ? [[sql, value]] : [];
+const apart = ([sql, ...params]: Clause): Clause => [
+  `+importOrder IN (SELECT importOrder FROM Comic WHERE ${sql})`,
+  ...params,
+];
 
 /** Which comics match: the one definition behind each count and each grid. */
 function whereOf(
   { shelf, search, filters }: LibraryQuery,
   now: number,
+  isSorted: boolean,
 ): Clause {
-  const favorites: Clause[] = [[among('isFavorite = 1')]];
-  const onShelf: Record<Shelf, Clause[]> = {
-    all: [],
-    favorites,
+  const byIndex = [
+    given(
+      'id IN (SELECT comicId FROM CollectionItem WHERE collectionId = ?)',
+      filters.collectionId,
+    ),
+    anyOf(
+      `id IN (SELECT comicId FROM ComicTag WHERE tagId ${IN_LIST})`,
+      filters.tagIds,
+    ),
+    given('instr(searchText, ?) > 0', foldText(search)),
+    allOf([
+      ...given(
+        'isFavorite = ?',
+        Number(shelf === 'favorites' || filters.favoritesOnly),
+      ),
+      ...anyOf(`format ${IN_LIST}`, filters.formats),
+      ...anyOf(`status ${IN_LIST}`, filters.statuses),
+    ]),
+  ].flat();
+  const inOwnOrder: Partial<Record<Shelf, Clause[]>> = {
     reading: [["status = 'reading'"]],
     recent: [['addedAt >= ?', recentSince(now)]],
   };
-  const clauses = [
-    ...onShelf[shelf],
-    ...given(among('instr(searchText, ?) > 0'), foldText(search)),
-    ...(filters.favoritesOnly ? favorites : []),
-    ...anyOf(among(`format ${IN_LIST}`), filters.formats),
-    ...anyOf(among(`status ${IN_LIST}`), filters.statuses),
-    ...anyOf(
-      among(`id IN (SELECT comicId FROM ComicTag WHERE tagId ${IN_LIST})`),
-      filters.tagIds,
+  const [[conditions, ...params] = ['']] = allOf([
+    ...(inOwnOrder[shelf] ?? []),
+    // With no sort to walk, the first condition's index is the one to walk.
+    ...byIndex.map((clause, place) =>
+      isSorted || place > 0 ? apart(clause) : clause,
     ),
-    ...given(
-      among(
-        'id IN (SELECT comicId FROM CollectionItem WHERE collectionId = ?)',
-      ),
-      filters.collectionId,
-    ),
-  ];
-  const conditions = clauses.map(([sql]) => sql).join(' AND ');
-  return [
-    conditions && `WHERE ${conditions}`,
-    ...clauses.flatMap(([, ...params]) => params),
-  ];
+  ]);
+  return [conditions && `WHERE ${conditions}`, ...params];
 }
 
 /** Ascending, then descending. Each has an index, and puts empty values last. */
@@ -95,7 +110,7 @@ function rangeOf(
   start: number,
   end: number,
 ): Clause {
-  const [where, ...whereParams] = whereOf(query, now);
+  const [where, ...whereParams] = whereOf(query, now, true);
   const [order, ...orderParams] = orderOf(query);
   return [
     `FROM Comic ${where} ORDER BY ${order} LIMIT ? OFFSET ?`,
@@ -112,7 +127,7 @@ export async function countMatches(
   query: LibraryQuery,
   now: number,
 ): Promise<number> {
-  const [where, ...params] = whereOf(query, now);
+  const [where, ...params] = whereOf(query, now, false);
   const [row] = await db.read<{ matches: number }>(
     `SELECT count(*) AS matches FROM Comic ${where}`,
     params,

@@ -44,7 +44,6 @@ function noInfoIfDamaged(error: unknown): ComicInfo {
 export async function readContents(
   services: Services,
   file: ComicFile,
-  wholeness: Wholeness,
 ): Promise<Contents> {
   const { files, archives } = services.platform;
   const path = inDocuments(files, file.filePath);
@@ -55,9 +54,6 @@ export async function readContents(
   const archive = archives[file.format];
   const { entries, isSolid } = await archive.list(path);
   const pages = pagesOf(entries);
-  if (wholeness === 'cut') {
-    throw new UnreadableFile('damaged');
-  }
 
   const infoEntry = comicInfoEntryOf(entries);
   const info = infoEntry
@@ -68,12 +64,26 @@ export async function readContents(
       }).catch(noInfoIfDamaged)
     : {};
 
-  // If the file was cut short, the last entry that it lists fails.
-  const lastFile = entries.filter(entry => !entry.isFolder).pop();
-  if (wholeness === 'unsure' && lastFile) {
-    await withStagedPath(services, target =>
-      archive.extract(path, lastFile, target, MAX_PAGE_BYTES),
-    );
-  }
   return { pageCount: pages.length, entries: pages, isSolid, info };
+}
+
+/** Refuses half a RAR. Where its ending proves nothing, its last entry is tried. */
+export async function requireWhole(
+  services: Services,
+  file: ComicFile,
+  wholeness: Wholeness,
+): Promise<void> {
+  if (wholeness === 'whole') {
+    return;
+  }
+  const { files, archives } = services.platform;
+  const path = inDocuments(files, file.filePath);
+  const { entries } = await archives.cbr.list(path);
+  const last = entries.filter(entry => !entry.isFolder).pop();
+  if (wholeness === 'cut' || !last) {
+    throw new UnreadableFile('damaged');
+  }
+  await withStagedPath(services, target =>
+    archives.cbr.extract(path, last, target, MAX_PAGE_BYTES),
+  );
 }

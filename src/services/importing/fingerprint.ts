@@ -1,50 +1,48 @@
 import type { PlatformServices } from '../../platform';
-import type { Format } from '../../rules/comic';
+import type { ComicFile } from '../../rules/comic';
 import { MEGABYTE } from '../../rules/limits';
-import { type Wholeness, wholenessOfRar } from '../../rules/rarEnding';
-import { sniffFormat } from '../../rules/sniff';
+import {
+  RAR_HEAD_LENGTH,
+  type Wholeness,
+  wholenessOfRar,
+} from '../../rules/rarEnding';
 import { withReader } from '../fileReading';
+import { inDocuments } from '../paths';
+import { createBreather } from '../tasks';
 
 export interface Fingerprint {
-  format: Format;
   contentHash: string;
   wholeness: Wholeness;
 }
 
-/** Hashing holds the JavaScript thread, so it pauses this often for touches. */
-const WORK_MS = 8;
-
-/** Sniffs and hashes a file in one pass, a megabyte at a time. */
+/** Reads a file through once, a megabyte at a time. */
 export function fingerprint(
   platform: PlatformServices,
-  path: string,
+  file: ComicFile,
   onProgress: (bytes: number) => void,
 ): Promise<Fingerprint> {
-  return withReader(platform.files, path, async reader => {
-    const first = await reader.read(MEGABYTE);
-    const format = sniffFormat(first);
+  const { files } = platform;
+  return withReader(files, inDocuments(files, file.filePath), async reader => {
     const hash = await platform.createSha256();
-    let tail: [Uint8Array, Uint8Array] = [new Uint8Array(), new Uint8Array()];
+    const breathe = createBreather();
+    let chunk = await reader.read(MEGABYTE);
+    const head = chunk.slice(0, RAR_HEAD_LENGTH);
+    const tail: Uint8Array[] = [];
     let bytes = 0;
-    let pausedAt = Date.now();
-    for (
-      let chunk = first;
-      chunk.length > 0;
-      chunk = await reader.read(MEGABYTE)
-    ) {
+    while (chunk.length > 0) {
+      tail.unshift(chunk);
+      const [spare] = tail.splice(2);
+      const next = reader.read(MEGABYTE, spare);
       hash.update(chunk);
       bytes += chunk.length;
-      tail = [tail[1], chunk];
-      if (Math.abs(Date.now() - pausedAt) >= WORK_MS) {
-        onProgress(bytes);
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
-        pausedAt = Date.now();
-      }
+      onProgress(bytes);
+      chunk = await next;
+      await breathe();
     }
     return {
-      format,
       contentHash: hash.digest(),
-      wholeness: format === 'cbr' ? wholenessOfRar(first, tail) : 'whole',
+      wholeness:
+        file.format === 'cbr' ? wholenessOfRar(head, ...tail) : 'whole',
     };
   });
 }

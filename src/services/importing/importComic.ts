@@ -1,29 +1,27 @@
 import type { Services } from '..';
 import type { PickedFile } from '../../platform/picker';
 import { NotEnoughStorage, UnreadableFile } from '../../rules/faults';
-import { findComic } from '../database/comics';
-import { inDocuments } from '../paths';
+import { SIGNATURE_LENGTH, sniffFormat } from '../../rules/sniff';
+import { closeComicFile } from '../comicFile';
+import { recordPending } from '../database/pendingFiles';
+import { readStart } from '../fileReading';
+import { comicFileOf } from '../paths';
+import { discardPending } from '../removal';
 import { moveIntoLibrary, withStagedPath } from '../staging';
-import { fingerprint } from './fingerprint';
-import { shelve } from './shelve';
-
-export interface Imported {
-  /** "restored" means that the comic was known but its file had gone. */
-  outcome: 'added' | 'duplicate' | 'restored';
-  comicId: string;
-}
+import { ignore } from '../tasks';
+import { type Imported, type OnStep, shelve } from './shelve';
 
 export interface ImportOptions {
   /** Space that the system's copies of this batch hold only for now. */
-  stagedBytes?: number;
-  onStep?(state: 'copying' | 'extracting', fraction: number): void;
+  stagedBytes: number;
+  onStep: OnStep;
 }
 
 /** Copies one picked file into the library. A failure leaves nothing behind. */
 export function importComic(
   services: Services,
   picked: PickedFile,
-  { stagedBytes = picked.stagedBytes, onStep }: ImportOptions = {},
+  { stagedBytes, onStep }: ImportOptions,
 ): Promise<Imported> {
   const { platform, db } = services;
   const { files } = platform;
@@ -42,7 +40,7 @@ export function importComic(
     await requireSpace(expected, stagedBytes);
     try {
       await picked.copyTo(path, bytes =>
-        onStep?.('copying', Math.min(bytes / expected, 1) / 2),
+        onStep('copying', Math.min(bytes / expected, 1) / 2),
       );
     } catch (error) {
       // Each system words a full disk differently, so ask the disk.
@@ -58,20 +56,23 @@ export function importComic(
 
   return withStagedPath(services, async path => {
     const size = await copy(path);
-    const print = await fingerprint(platform, path, bytes =>
-      onStep?.('copying', (1 + bytes / size) / 2),
-    );
-
-    const known = await findComic(db, 'contentHash', print.contentHash);
-    if (!known) {
-      onStep?.('extracting', 1);
-      const staged = { ...print, path, size, name: picked.name ?? '' };
-      return { outcome: 'added', comicId: await shelve(services, staged) };
+    const format = sniffFormat(await readStart(files, path, SIGNATURE_LENGTH));
+    const file = comicFileOf(platform.newId(), format);
+    let imported: Imported | undefined;
+    await db.writeQuietly(recordPending(file.id));
+    try {
+      await moveIntoLibrary(services, path, file.filePath);
+      imported = await shelve(
+        services,
+        { ...file, originalFileName: picked.name ?? '', fileSizeBytes: size },
+        onStep,
+      );
+      return imported;
+    } finally {
+      await closeComicFile(platform, file);
+      if (imported?.outcome !== 'added') {
+        await discardPending(services, file.id).catch(ignore);
+      }
     }
-    if (await files.exists(inDocuments(files, known.filePath))) {
-      return { outcome: 'duplicate', comicId: known.id };
-    }
-    await moveIntoLibrary(services, path, known.filePath);
-    return { outcome: 'restored', comicId: known.id };
   });
 }

@@ -1,65 +1,91 @@
 import type { Services } from '..';
+import type { Comic, ComicFile } from '../../rules/comic';
+import { UnreadableFile } from '../../rules/faults';
 import { importedDetails } from '../../rules/importedDetails';
 import { UNREAD } from '../../rules/progress';
-import { closeComicFile } from '../comicFile';
+import { closeComicFile, isFileMissing } from '../comicFile';
 import { writeCover } from '../covers';
-import { insertComic } from '../database/comics';
+import { findComic, insertComic } from '../database/comics';
 import { insertPages } from '../database/pages';
-import { clearPending, recordPending } from '../database/pendingFiles';
-import { comicFileOf } from '../paths';
-import { discardPending } from '../removal';
+import { clearPending } from '../database/pendingFiles';
+import { inDocuments } from '../paths';
 import { moveIntoLibrary } from '../staging';
-import { ignore } from '../tasks';
-import { readContents } from './contents';
-import type { Fingerprint } from './fingerprint';
+import { readContents, requireWhole } from './contents';
+import { fingerprint } from './fingerprint';
 
-export interface StagedComic extends Fingerprint {
-  path: string;
-  name: string;
-  size: number;
+export interface Imported {
+  /** "restored" means that the comic was known but its file had gone. */
+  outcome: 'added' | 'duplicate' | 'restored';
+  comicId: string;
 }
 
-/** Makes a staged copy into a comic, whole or not at all, and gives its id. */
+export type OnStep = (
+  state: 'copying' | 'extracting',
+  fraction: number,
+) => void;
+
+type Copy = ComicFile & Pick<Comic, 'originalFileName' | 'fileSizeBytes'>;
+
+async function openWithCover(services: Services, file: ComicFile) {
+  const contents = await readContents(services, file);
+  await writeCover(services, { ...file, entries: contents.entries }).catch(
+    error => {
+      // Any other failure costs only the cover, which the shelf tries again.
+      if (error instanceof UnreadableFile && error.fault === 'compression') {
+        throw error;
+      }
+    },
+  );
+  return contents;
+}
+
+/** Gives a pending copy its rows, unless the library has that comic already. */
 export async function shelve(
   services: Services,
-  staged: StagedComic,
-): Promise<string> {
+  copy: Copy,
+  onStep: OnStep,
+): Promise<Imported> {
   const { platform, db } = services;
-  const file = comicFileOf(platform.newId(), staged.format);
-  await db.writeQuietly(recordPending(file.id));
-  try {
-    await moveIntoLibrary(services, staged.path, file.filePath);
-    const { pageCount, entries, isSolid, info } = await readContents(
-      services,
-      file,
-      staged.wholeness,
-    );
-    // Without a cover the shelf draws a placeholder, and tries again itself.
-    await writeCover(services, { ...file, entries }).catch(ignore);
-    await closeComicFile(platform, file);
+  // The cover is made off the JavaScript thread, so it costs no time here.
+  const opening = openWithCover(services, copy);
+  const hashing = fingerprint(platform, copy, bytes => {
+    const share = bytes / copy.fileSizeBytes;
+    onStep(share < 1 ? 'copying' : 'extracting', (1 + share) / 2);
+  });
+  await Promise.allSettled([opening, hashing]);
+  const { contentHash, wholeness } = await hashing;
 
-    const now = platform.now();
-    await db.write(
-      insertComic({
-        ...file,
-        ...importedDetails(staged.name, info, now),
-        ...UNREAD,
-        originalFileName: staged.name,
-        fileSizeBytes: staged.size,
-        contentHash: staged.contentHash,
-        pageCount,
-        isSolid,
-        isFavorite: false,
-        addedAt: now,
-        updatedAt: now,
-      }),
-      insertPages(file.id, entries),
-      clearPending(file.id),
-    );
-    return file.id;
-  } catch (error) {
-    await closeComicFile(platform, file);
-    await discardPending(services, file.id).catch(ignore);
-    throw error;
+  const known = await findComic(db, 'contentHash', contentHash);
+  if (known && !(await isFileMissing(platform, known))) {
+    return { outcome: 'duplicate', comicId: known.id };
   }
+  if (known) {
+    await closeComicFile(platform, copy);
+    await moveIntoLibrary(
+      services,
+      inDocuments(platform.files, copy.filePath),
+      known.filePath,
+    );
+    return { outcome: 'restored', comicId: known.id };
+  }
+
+  const { pageCount, entries, isSolid, info } = await opening;
+  await requireWhole(services, copy, wholeness);
+  const now = platform.now();
+  await db.write(
+    insertComic({
+      ...copy,
+      ...importedDetails(copy.originalFileName, info, now),
+      ...UNREAD,
+      contentHash,
+      pageCount,
+      isSolid,
+      isFavorite: false,
+      addedAt: now,
+      updatedAt: now,
+    }),
+    insertPages(copy.id, entries),
+    clearPending(copy.id),
+  );
+  return { outcome: 'added', comicId: copy.id };
 }

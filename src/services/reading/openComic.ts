@@ -4,20 +4,11 @@ import type { Size } from '../../rules/geometry';
 import type { PagedFile } from '../comicFile';
 import { requireComic } from '../database/comics';
 import { listPageEntries, listPageSizes } from '../database/pages';
-import { inDocuments } from '../paths';
 
 export interface OpenedComic {
   comic: Comic & PagedFile;
   /** Of the pages that have been extracted at some time. */
   sizes: ReadonlyMap<number, Size>;
-  isMissing: boolean;
-}
-
-export async function isFileMissing(
-  { platform: { files } }: Services,
-  comic: Comic,
-): Promise<boolean> {
-  return !(await files.exists(inDocuments(files, comic.filePath)));
 }
 
 /** Reads what the Reader needs from the database, without opening the file. */
@@ -32,9 +23,5 @@ export async function openComic(
     listPageEntries(db, id),
     listPageSizes(db, id),
   ]);
-  return {
-    comic: { ...comic, ...unsaved, entries },
-    sizes,
-    isMissing: await isFileMissing(services, comic),
-  };
+  return { comic: { ...comic, ...unsaved, entries }, sizes };
 }

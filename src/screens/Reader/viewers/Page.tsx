@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { memo, useCallback } from 'react';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { PageSlice } from '../../../components/comic/PageSlice';
 import { useLaunched } from '../../../contexts/launched';
 import type { Size } from '../../../rules/geometry';
 import { inDocuments } from '../../../services/paths';
@@ -19,9 +19,6 @@ interface Props extends Size {
   from?: number;
   to?: number;
 }
-
-/** Android's downscaling is also its guard against a bitmap too large to draw. */
-const ALLOW_DOWNSCALING = Platform.OS === 'android';
 
 /** One page of any format, filling a box of its own shape. */
 export const Page = memo(
@@ -59,17 +56,14 @@ export const Page = memo(
           return (
             bottom >= from &&
             top <= to && (
-              <Image
+              <PageSlice
                 key={slice.uri}
-                source={{ uri: slice.uri }}
-                accessible
-                accessibilityLabel={`Page ${index + 1} of ${comic.pageCount}`}
-                contentFit="fill"
-                cachePolicy="none"
-                loading="eager"
-                allowDownscaling={ALLOW_DOWNSCALING}
+                uri={slice.uri}
+                label={`Page ${index + 1} of ${comic.pageCount}`}
+                top={top}
+                isShared={slice.uri === pages.sharedUri}
+                height={bottom - top}
                 onError={onError}
-                style={[styles.slice, { top, height: bottom - top }]}
               />
             )
           );
@@ -102,5 +96,4 @@ export const Page = memo(
 
 const styles = StyleSheet.create({
   page: { alignItems: 'center', justifyContent: 'center' },
-  slice: { position: 'absolute', left: 0, right: 0 },
 });

@@ -137,7 +137,12 @@ export const PagedViewer = memo((props: ViewerProps) => {
 });
 
 const styles = StyleSheet.create({
-  slot: { position: 'absolute', overflow: 'hidden' },
+  // A 3D transform makes it a layer, which can be drawn before it is in view.
+  slot: {
+    position: 'absolute',
+    overflow: 'hidden',
+    transform: [{ rotateX: '0deg' }],
+  },
   spread: {
     position: 'absolute',
     flexDirection: 'row',
