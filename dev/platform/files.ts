@@ -1,15 +1,9 @@
 import type { FileStore, FolderItem } from '../../src/platform/files';
 import { folderOf } from '../../src/services/paths';
-import { ignore } from '../../src/services/tasks';
+import { readerOf } from './blobReader';
 import { fileAt, folderAt, handleAt, nameOf } from './opfs';
 
 declare global {
-  interface ReadableStreamBYOBReader {
-    read(
-      view: Uint8Array,
-      options: { min: number },
-    ): Promise<ReadableStreamReadResult<Uint8Array>>;
-  }
   interface FileSystemFileHandle {
     move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
   }
@@ -63,16 +57,7 @@ export const files: FileStore = {
     folderAt(folderOf(path))
       .then(folder => folder.removeEntry(nameOf(path), { recursive: true }))
       .catch(ifMissing(undefined)),
-  async open(path) {
-    const reader = (await fileAt(path)).stream().getReader({ mode: 'byob' });
-    return {
-      async read(length, spare = new Uint8Array(length)) {
-        const { value } = await reader.read(spare, { min: length });
-        return value ?? new Uint8Array();
-      },
-      close: () => reader.cancel().catch(ignore),
-    };
-  },
+  open: async path => readerOf(await fileAt(path)),
   async freeSpace() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

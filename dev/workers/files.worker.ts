@@ -1,8 +1,11 @@
 import { expose } from 'comlink';
 import type { ImageCut, ImageFormat } from '../../src/platform/images';
 import { MEGABYTE } from '../../src/rules/limits';
+import { readerOf } from '../platform/blobReader';
 import { fileAt, writeFile } from '../platform/opfs';
 import './carryFaults';
+
+const CHUNK = 2 * MEGABYTE;
 
 function store(
   blob: Blob,
@@ -10,14 +13,14 @@ function store(
   onProgress?: (bytes: number) => void,
 ): Promise<void> {
   return writeFile(path, async append => {
-    const reader = blob.stream().getReader({ mode: 'byob' });
+    const reader = readerOf(blob);
     let copied = 0;
-    let step = await reader.read(new Uint8Array(2 * MEGABYTE));
-    while (!step.done) {
-      append(step.value);
-      copied += step.value.length;
+    let chunk = await reader.read(CHUNK);
+    while (chunk.length > 0) {
+      append(chunk);
+      copied += chunk.length;
       onProgress?.(copied);
-      step = await reader.read(new Uint8Array(step.value.buffer));
+      chunk = await reader.read(CHUNK, chunk);
     }
   });
 }

@@ -74,7 +74,11 @@ function fileCalls(
       return true;
     },
     read(_file: number, address: number, length: number) {
-      const count = input.read(memory(address, length), { at: position });
+      // A damaged header can send UnRAR anywhere.
+      const isInside = position >= 0 && position < input.getSize();
+      const count = isInside
+        ? input.read(memory(address, length), { at: position })
+        : 0;
       position += count;
       return count;
     },

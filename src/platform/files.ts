@@ -8,10 +8,10 @@ export interface FolderItem {
 
 export interface ByteReader {
   /**
-   * The next `length` bytes, or as many as are left. `spare` is an earlier
-   * result of that length, which may be overwritten.
+   * The next `length` bytes, or as many as are left. `spent` is an earlier
+   * result that is no longer needed, and may be freed at once.
    */
-  read(length: number, spare?: Uint8Array): Promise<Uint8Array>;
+  read(length: number, spent?: Uint8Array): Promise<Uint8Array>;
   close(): void;
 }
 

@@ -31,8 +31,8 @@ export function fingerprint(
     let bytes = 0;
     while (chunk.length > 0) {
       tail.unshift(chunk);
-      const [spare] = tail.splice(2);
-      const next = reader.read(MEGABYTE, spare);
+      const [spent] = tail.splice(2);
+      const next = reader.read(MEGABYTE, spent);
       hash.update(chunk);
       bytes += chunk.length;
       onProgress(bytes);
