@@ -1,3 +1,4 @@
+const { createHash } = require('node:crypto');
 const { cbz, file, fixture, pdf } = require('../support/comics');
 const { expect, test } = require('./harness');
 
@@ -65,4 +66,22 @@ test('a batch goes on behind its sheet, which can be opened again', async ({
   await app.closeSheet();
   await expect(app.button('Import finished')).toBeHidden();
   await expect(app.id('shelf-all')).toHaveAccessibleName('All, 120');
+});
+
+test('a file of many chunks gets its true SHA-256', async ({ app }) => {
+  const noise = createHash('shake256', { outputLength: 7500000 })
+    .update('seed')
+    .digest();
+  const comic = cbz('Large.cbz', 2, { extra: { 'noise.bin': noise } });
+  await app.stock(comic);
+  await app.page.goto('/workbench.html');
+  expect(
+    await app.page.evaluate(async () =>
+      (
+        await window.workbench
+      ).services.db.read('SELECT contentHash FROM Comic'),
+    ),
+  ).toEqual([
+    { contentHash: createHash('sha256').update(comic.buffer).digest('hex') },
+  ]);
 });

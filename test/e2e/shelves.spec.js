@@ -44,7 +44,7 @@ test('Reading: continue, set aside, undo and come back', async ({ app }) => {
 test('finishing leads to the end card and Up next', async ({ app }) => {
   await stockHarbor(app);
   await app.open(ONE);
-  await app.forward(6);
+  await app.forward(7);
   await expect(app.id('end-card')).toContainText('Finished');
   await app.button('Favorite').click();
   await app.tile(`Next issue: ${TWO}`, 'next-issue').click();

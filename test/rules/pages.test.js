@@ -1,4 +1,6 @@
+import { Buffer } from 'node:buffer';
 import { comicInfoEntryOf, pagesOf } from '../../src/rules/archivePages';
+import { wholenessOfRar } from '../../src/rules/rarEnding';
 import { sniffFormat } from '../../src/rules/sniff';
 
 const MB = 1024 * 1024;
@@ -65,4 +67,25 @@ test.each([
   ['Rar!\x1a', 'cbr'],
 ])('%j is %s', (start, format) => {
   expect(sniffFormat(new TextEncoder().encode(start))).toBe(format);
+});
+
+describe('the end block of a RAR', () => {
+  const hex = text => Buffer.from(text, 'hex');
+  const [RAR4, RAR5] = [hex('526172211a0700'), hex('526172211a0701')];
+  test.each([
+    ['at the very end', RAR5, 'ff1d77565103050400', '', 'whole'],
+    [
+      'before padding',
+      RAR5,
+      `1d77565103050400${'00'.repeat(100000)}`,
+      '',
+      'whole',
+    ],
+    ['across two chunks', RAR5, '050400', 'ff1d77565103', 'whole'],
+    ['missing from a RAR5', RAR5, 'ff1d775651', '', 'cut'],
+    ['in a RAR4', RAR4, 'c43d7b00400700', '', 'whole'],
+    ['missing from a RAR4', RAR4, 'ffff', '', 'unsure'],
+  ])('%s', (_, head, last, before, wholeness) => {
+    expect(wholenessOfRar(head, hex(last), hex(before))).toBe(wholeness);
+  });
 });

@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { UnreadableFile } from '../../src/rules/faults';
 import { describedPdf, describedRar } from '../fakes/formats';
 import { DAY, openLibrary, SCREEN } from '../fakes/library';
 import { cbz, file, pageImage, zip } from '../support/comics';
@@ -115,15 +116,15 @@ test('importing again changes nothing, but restores a missing file', async () =>
 });
 
 describe.each([
-  ['a size', {}, 2],
-  ['no size', { size: null }, 2],
-])('when the picker gives %s', (_, overrides, times) => {
+  ['a size', {}],
+  ['no size', { size: null }],
+])('when the picker gives %s', (_, overrides) => {
   const picked = { ...cbz('Room.cbz'), ...overrides };
   test.each([
     [0, undefined],
     [-1, 'Not enough storage'],
   ])('twice the size %d', async (spare, error) => {
-    app.device.disk.capacity = times * picked.buffer.length + spare;
+    app.device.disk.capacity = 2 * picked.buffer.length + spare;
     expect((await importOne(picked)).error).toBe(error);
   });
 });
@@ -162,4 +163,13 @@ test.each([
     cbz('Info.cbz', 1, { extra: { 'ComicInfo.xml': xml } }),
   );
   expect(comic).toMatchObject({ title: 'Info', series: 'Été' });
+});
+
+test('an archive that lists but cannot be unpacked is refused', async () => {
+  app.device.beforeCall = name =>
+    name === 'cbz.extract' && Promise.reject(new UnreadableFile('compression'));
+  expect((await importOne(cbz('Odd.cbz'))).cause).toContain(
+    'unknown compression',
+  );
+  expect(app.device.disk.paths()).toEqual([]);
 });

@@ -79,3 +79,23 @@ test('the cache keeps within its bound, oldest out first', async () => {
   expect(await cache.clear()).toBe(300);
   expect(disk.paths()).toEqual([]);
 });
+
+test('a comic held on standby opens with its page, until anything changes', async () => {
+  const id = await app.add('Comic', 20);
+  const reader = await app.read(id);
+  reader.jump(7);
+  await reader.close(SCREEN);
+  await app.services.pageCache.clear();
+
+  await app.standby.prepare(id);
+  expect(
+    app.device.disk.read(app.standby.take(id).openingImage.slices[0].uri),
+  ).toEqual(pageImage(8));
+  expect(app.standby.take('another')).toBeUndefined();
+
+  await app.services.pageCache.clear();
+  app.device.beforeCall = name =>
+    name === 'cbz.extract' && app.mark('unread', id);
+  await app.standby.prepare(id);
+  expect(app.standby.take(id)).toBeUndefined();
+});

@@ -105,7 +105,7 @@ function PlacedList({ window, rows, renderRow }: Props) {
       getItemType={kindOf}
       renderItem={renderItem}
       onScroll={event => onScroll(event.nativeEvent)}
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: bottom }}
     />

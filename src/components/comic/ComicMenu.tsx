@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useLaunched } from '../../contexts/launched';
 import { useMarking } from '../../hooks/useMarking';
 import { useSheet } from '../../hooks/useSheet';
 import type { ComicCard } from '../../rules/comic';
@@ -20,6 +21,7 @@ interface Props extends SheetControl {
 /** The long-press menu. It offers only what would change something. */
 export function ComicMenu({ comic, onTakeOut, ...control }: Props) {
   const navigation = useNavigation();
+  const { sheetTurns } = useLaunched();
   const grouping = useSheet<Grouping>();
   const markComics = useMarking();
   const deleting = useSheet();
@@ -66,7 +68,11 @@ export function ComicMenu({ comic, onTakeOut, ...control }: Props) {
           icon="create-outline"
           label="Edit info"
           onPress={then(() =>
-            navigation.navigate('ComicInfo', { comicId: comic.id }),
+            sheetTurns
+              .whenFree()
+              .then(() =>
+                navigation.navigate('ComicInfo', { comicId: comic.id }),
+              ),
           )}
         />
         {comic.status === 'reading' && (

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { type Tone, usePalette } from '../../theme';
 
@@ -11,16 +12,24 @@ interface Props {
   trackTone?: Tone;
 }
 
-const HEIGHT = 6;
+const SHAPE = { height: 6, borderRadius: 3 };
 
 export const ProgressBar = memo(
   ({ fraction, width, tone = 'accentInk', trackTone = 'edge' }: Props) => {
     const palette = usePalette();
+    // Most covers have an empty bar, which needs none of the library's workings.
+    if (fraction === 0) {
+      return (
+        <View
+          style={{ ...SHAPE, width, backgroundColor: palette[trackTone] }}
+        />
+      );
+    }
     return (
       <Bar
+        {...SHAPE}
         progress={fraction}
         width={width ?? null}
-        height={HEIGHT}
         animated={false}
         borderWidth={0}
         color={palette[tone]}

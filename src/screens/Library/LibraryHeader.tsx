@@ -15,12 +15,16 @@ export function LibraryHeader({ canSelect, onImport, onShowImports }: Props) {
   const batch = useStore(imports, ({ jobs, isReviewed }) =>
     isReviewed ? null : batchTitle(jobs),
   );
+  const hasFailure = useStore(imports, ({ jobs }) =>
+    jobs.some(job => job.state === 'failed'),
+  );
   return (
     <Header title="Library">
       {batch !== null && (
         <ToolButton
           label={batch}
-          icon="download-outline"
+          icon={hasFailure ? 'alert-circle-outline' : 'download-outline'}
+          kind={hasFailure ? 'danger' : 'edged'}
           onPress={onShowImports}
         />
       )}

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { ComicTouchable } from '../../components/card/ComicTouchable';
 import { CoverImage } from '../../components/card/CoverImage';
 import { Blank } from '../../components/common/Blank';
@@ -11,21 +17,24 @@ import { Icon } from '../../components/ui/Icon';
 import { Type } from '../../components/ui/Type';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useOpenReader } from '../../hooks/useOpenReader';
+import type { Direction } from '../../rules/comic';
 import { spokenLabel, summaryLabel } from '../../rules/labels';
+import { stepOfTap } from '../../rules/pageLayout';
 import type { Database } from '../../services/database/database';
 import { findNextIssue } from '../../services/database/upNext';
 import type { ReaderStore } from '../../stores/reader';
 import { makeStyles, RADIUS, SPACE } from '../../theme';
 import { FavoriteToggle } from './FavoriteToggle';
 
-/** What lies past the last page. Nothing on it happens by itself. */
-export function EndCard({
-  reader,
-  isFavorite,
-}: {
+interface Props {
   reader: ReaderStore;
+  direction: Direction;
   isFavorite: boolean;
-}) {
+}
+
+/** What lies past the last page. Nothing on it happens by itself. */
+export function EndCard({ reader, direction, isFavorite }: Props) {
+  const { width } = useWindowDimensions();
   const styles = useStyles();
   const navigation = useNavigation();
   const openReader = useOpenReader();
@@ -38,13 +47,20 @@ export function EndCard({
   );
   const next = found?.next;
 
+  /** Tapping on past the end must not make the card come and go. */
+  function tapOutside(x: number) {
+    if (!x || stepOfTap(x / width, direction) !== 1) {
+      reader.leaveEnd();
+    }
+  }
+
   return (
     <FadeIn style={styles.scrim}>
       <ScrollView contentContainerStyle={styles.room}>
         <Pressable
           role="button"
           aria-label="Back to the last page"
-          onPress={reader.leaveEnd}
+          onPress={event => tapOutside(event.nativeEvent.pageX)}
           style={StyleSheet.absoluteFill}
         />
         {found && (

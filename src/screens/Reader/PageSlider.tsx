@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/ui/Button';
@@ -23,6 +23,16 @@ export function PageSlider({
   const beforeJump = useStore(reader, state => state.beforeJump);
   const [dragged, setDragged] = useState<number | null>(null);
   const label = spreadLabel(dragged === null ? spread : [dragged], pageCount);
+  const isHeld = useRef(false);
+
+  function moveTo(target: number) {
+    if (isHeld.current) {
+      setDragged(target);
+    } else if (target !== page) {
+      // A screen reader moves the slider without ever holding it.
+      reader.jump(target);
+    }
+  }
 
   return (
     <>
@@ -53,8 +63,10 @@ export function PageSlider({
           value={page + 1}
           inverted={isMirrored}
           tapToSeek
-          onValueChange={number => setDragged(number - 1)}
+          onSlidingStart={() => (isHeld.current = true)}
+          onValueChange={number => moveTo(number - 1)}
           onSlidingComplete={number => {
+            isHeld.current = false;
             setDragged(null);
             reader.jump(number - 1);
           }}

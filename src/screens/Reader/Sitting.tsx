@@ -79,7 +79,13 @@ export function Sitting({ opened, settings, screen }: Props) {
           onSettings={options.open}
         />
       )}
-      {isPastEnd && <EndCard reader={reader} isFavorite={marks.isFavorite} />}
+      {isPastEnd && (
+        <EndCard
+          reader={reader}
+          direction={direction}
+          isFavorite={marks.isFavorite}
+        />
+      )}
       <BookmarksSheet
         {...bookmarks.control}
         reader={reader}

@@ -28,7 +28,6 @@ export function useTap(
   return useMemo(
     () =>
       Gesture.Tap()
-        .withTestId('reader-tap')
         .maxDistance(TAP_SLOP)
         .runOnJS(true)
         .onStart(({ x }) => {
