@@ -45,14 +45,13 @@ export function Cover({ comic, width, isNew, children }: Props) {
           {note}
         </Type>
       )}
-      <View style={styles.foot}>
-        <ProgressBar
-          fraction={fractionRead(comic)}
-          width={width - 2 * SPACE.s}
-          tone={comic.status === 'finished' ? 'success' : 'overArtAccent'}
-          trackTone="scrim"
-        />
-      </View>
+      <ProgressBar
+        fraction={fractionRead(comic)}
+        width={width - 2 * SPACE.s}
+        tone={comic.status === 'finished' ? 'success' : 'overArtAccent'}
+        trackTone="scrim"
+        style={styles.foot}
+      />
       {children}
     </CoverImage>
   );

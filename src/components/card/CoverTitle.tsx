@@ -23,20 +23,16 @@ export function TwoLineTitle({
     title,
     width / (TYPE[variant].fontSize * fontScale()),
   ) ?? [title];
-  return (
-    <View>
-      {lines.map((line, index) => (
-        <Type
-          key={index}
-          variant={variant}
-          numberOfLines={2 / lines.length}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {line}
-        </Type>
-      ))}
-    </View>
-  );
+  return lines.map((line, index) => (
+    <Type
+      key={index}
+      variant={variant}
+      numberOfLines={2 / lines.length}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {line}
+    </Type>
+  ));
 }
 
 /** The title and tag dots under a cover, in a box of one height for every comic. */

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { type Tone, usePalette } from '../../theme';
 
@@ -10,18 +10,28 @@ interface Props {
   width?: number;
   tone?: Tone;
   trackTone?: Tone;
+  style?: ViewStyle;
 }
 
 const SHAPE = { height: 6, borderRadius: 3 };
 
 export const ProgressBar = memo(
-  ({ fraction, width, tone = 'accentInk', trackTone = 'edge' }: Props) => {
+  ({
+    fraction,
+    width,
+    tone = 'accentInk',
+    trackTone = 'edge',
+    style,
+  }: Props) => {
     const palette = usePalette();
     // Most covers have an empty bar, which needs none of the library's workings.
     if (fraction === 0) {
       return (
         <View
-          style={{ ...SHAPE, width, backgroundColor: palette[trackTone] }}
+          style={[
+            style,
+            { ...SHAPE, width, backgroundColor: palette[trackTone] },
+          ]}
         />
       );
     }
@@ -30,6 +40,7 @@ export const ProgressBar = memo(
         {...SHAPE}
         progress={fraction}
         width={width ?? null}
+        style={style}
         animated={false}
         borderWidth={0}
         color={palette[tone]}

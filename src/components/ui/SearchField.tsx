@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useContentFrame } from '../../hooks/useContentFrame';
 import { RADIUS, TARGET } from '../../theme';
 import { RoundButton } from './Button';
 import { Icon } from './Icon';
@@ -10,12 +11,13 @@ interface Props extends Pick<TextBoxProps, 'testID' | 'style'> {
 }
 
 export function SearchField({ style, ...props }: Props) {
+  const { isNarrow } = useContentFrame();
   return (
     <TextBox
       {...props}
       role="searchbox"
       aria-label="Search"
-      placeholder="Title, series, author or publisher"
+      placeholder={isNarrow ? 'Search' : 'Title, series, author or publisher'}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

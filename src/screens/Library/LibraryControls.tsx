@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SortSheet } from '../../components/comic/SortSheet';
 import { ToolButton } from '../../components/ui/Button';
@@ -59,30 +59,23 @@ export function LibraryControls({
         />
         <FilterControl filters={query.filters} />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
+      <View
+        role="tablist"
+        aria-label="Shelves"
+        style={[styles.chips, { paddingHorizontal: margin }]}
       >
-        <View
-          role="tablist"
-          aria-label="Shelves"
-          style={[styles.chips, { paddingHorizontal: margin }]}
-        >
-          {SHELVES.map((shelf, index) => (
-            <Chip
-              key={shelf}
-              testID={`shelf-${shelf}`}
-              role="tab"
-              label={SHELF_NAMES[shelf]}
-              count={counts?.[index]}
-              isChosen={shelf === query.shelf}
-              onPress={() => library.showShelf(shelf)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+        {SHELVES.map((shelf, index) => (
+          <Chip
+            key={shelf}
+            testID={`shelf-${shelf}`}
+            role="tab"
+            label={SHELF_NAMES[shelf]}
+            count={counts?.[index]}
+            isChosen={shelf === query.shelf}
+            onPress={() => library.showShelf(shelf)}
+          />
+        ))}
+      </View>
       <SortSheet {...sorting.control} title="Sort" sort={query.sort} />
     </View>
   );
@@ -97,6 +90,10 @@ const styles = StyleSheet.create({
   tools: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   toolsBeside: { flex: 1, paddingLeft: 0 },
   search: { flex: 1 },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexDirection: 'row', gap: SPACE.s, paddingVertical: SPACE.m },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.s,
+    paddingVertical: SPACE.m,
+  },
 });

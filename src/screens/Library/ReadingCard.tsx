@@ -63,7 +63,7 @@ export function ReadingCard({
   const wordsWidth = width - size.cover - gap - 2 * (size.padding + 1);
   const titleWidth = wordsWidth - CORNER;
   const isLargest = size === SIZES.largest;
-  const series = seriesLabel(comic);
+  const series = seriesLabel(comic) !== comic.title && seriesLabel(comic);
   const standing = standingLabel(comic);
   const left = pagesLeftLabel(comic);
   const lastRead = lastReadLabel(comic.lastReadAt ?? now, now);
@@ -102,9 +102,11 @@ export function ReadingCard({
             {standing}
           </Type>
           {isLargest && (
-            <View style={styles.bar}>
-              <ProgressBar fraction={fractionRead(comic)} width={wordsWidth} />
-            </View>
+            <ProgressBar
+              fraction={fractionRead(comic)}
+              width={wordsWidth}
+              style={styles.bar}
+            />
           )}
           <View style={styles.foot}>
             <View style={styles.facts}>

@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     padding: SPACE.m,
     paddingRight: 0,
   },
-  words: { width: WORDS_WIDTH, gap: SPACE.xs },
+  words: { width: WORDS_WIDTH, gap: 2 },
 });

@@ -8,6 +8,9 @@ import { useContentFrame } from '../../hooks/useContentFrame';
 import type { StackScreenProps } from '../../navigations/routes';
 import { SPACE } from '../../theme';
 
+/** Licences come broken into lines for a terminal. */
+const unwrapped = (text: string) => text.replace(/(\S)\n *(?=\S)/g, '$1 ');
+
 export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>) {
   const { margin, bottom } = useContentFrame();
   return (
@@ -27,7 +30,7 @@ export function NoticesScreen({ navigation }: StackScreenProps<'Notices'>) {
               {item.names.join(', ')}
             </Type>
             <Type variant="detail" tone="softInk">
-              {item.text}
+              {unwrapped(item.text)}
             </Type>
           </Card>
         )}
