@@ -67,6 +67,9 @@ export function createReaderStore(
     sizes: pages.getState().sizes,
   });
 
+  const after = (from: Progress, arrival: Arrival) =>
+    progressAfter(from, arrival, services.platform.now());
+
   function show(changes: Partial<ReaderState>) {
     const { slot, spread, mode, progress } = { ...get(), ...changes };
     const beside = (from: Slotted | null, step: Step): Slotted | null => {
@@ -90,11 +93,7 @@ export function createReaderStore(
   /** `page` is stored, unless the spread holds the last page. */
   function progressAt(spread: Spread, page: number, from = get().progress) {
     const atEnd = get().mode !== 'vertical' && lastOf(spread) === lastPage;
-    return progressAfter(
-      from,
-      { page: atEnd ? lastPage : page, offset: 0, atEnd },
-      services.platform.now(),
-    );
+    return after(from, { page: atEnd ? lastPage : page, offset: 0, atEnd });
   }
 
   /** Shows a place exactly as it is, without reading on from it. */
@@ -138,11 +137,7 @@ export function createReaderStore(
     const { progress } = get();
     const offset = progress.currentPage === lastPage ? progress.pageOffset : 0;
     show({
-      progress: progressAfter(
-        progress,
-        { page: lastPage, offset, atEnd: true },
-        services.platform.now(),
-      ),
+      progress: after(progress, { page: lastPage, offset, atEnd: true }),
       isPastEnd: true,
     });
   }
@@ -188,14 +183,18 @@ export function createReaderStore(
     },
     undoJump: () => restore(get().beforeJump ?? get().progress, leap()),
     readAgain: () => restore(UNREAD, leap()),
-    scrolledTo(arrival: Arrival) {
-      const { progress: before, spread } = get();
-      const progress = progressAfter(before, arrival, services.platform.now());
+    /** Scrolling on to another page is a turn, unless it only `endsJump`. */
+    scrolledTo(arrival: Arrival, endsJump = false) {
+      const { progress: before, beforeJump } = get();
+      const progress = after(before, arrival);
       if (progress !== before) {
         services.progress.saveSoon(comic.id, progress);
+        set({ progress });
+      }
+      if (arrival.page !== before.currentPage) {
         set({
-          progress,
-          spread: spread[0] === arrival.page ? spread : [arrival.page],
+          spread: [arrival.page],
+          beforeJump: endsJump ? beforeJump : null,
         });
       }
     },
@@ -207,13 +206,11 @@ export function createReaderStore(
     /** A one-page comic finishes here, if all of it has been on `screen`. */
     async close(screen: Size) {
       const { loaded, sizes } = pages.getState();
-      if (lastPage === 0 && loaded.get(0)?.image) {
-        if (
-          get().mode !== 'vertical' ||
-          layOutStrip(1, sizes, screen.width).height <= screen.height
-        ) {
-          finish();
-        }
+      const fits =
+        get().mode !== 'vertical' ||
+        layOutStrip(1, sizes, screen.width).height <= screen.height;
+      if (lastPage === 0 && loaded.get(0)?.image && fits) {
+        finish();
       }
       await Promise.allSettled([services.progress.flush(), pages.close()]);
     },

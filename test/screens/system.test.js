@@ -123,3 +123,26 @@ test('a library of 3,000 loads a bounded number of rows', async () => {
   ).flat();
   expect(rows.length).toBeLessThan(MAX_LOADED + 20);
 });
+
+test('a scroll that stops short during a rotation is not taken for reading', async () => {
+  await app.readerSettings.change({ direction: 'vertical' });
+  await app.db.write({ sql: 'UPDATE Comic SET currentPage = 7' });
+  await start();
+  await press(/^Comic,/);
+  fireEvent(screen.getByTestId('reader'), 'layout', {
+    nativeEvent: { layout: { width: 1334, height: 750 } },
+  });
+  const [contentSize, layoutMeasurement] = [
+    { height: 9 * 1125 },
+    { height: 1334 },
+  ];
+  fireEvent.scroll(screen.getByTestId('strip'), {
+    nativeEvent: {
+      contentOffset: { y: 9 * 1125 - 1334 },
+      contentSize,
+      layoutMeasurement,
+    },
+  });
+  await moveApp('background');
+  expect(await app.comic(id)).toMatchObject({ currentPage: 7, pageOffset: 0 });
+});

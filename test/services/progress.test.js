@@ -163,3 +163,16 @@ test('no run of rotations and setting changes moves the page or the status', asy
   );
   await fc.assert(property, { seed: 11, numRuns: 100 });
 });
+
+test('scrolling on from a jump makes that the place to go back to', async () => {
+  function slip(reader) {
+    reader.jump(4);
+    reader.scrolledTo({ page: 24, offset: 0.5, atEnd: false });
+    reader.jump(38);
+    reader.scrolledTo({ page: 39, offset: 0, atEnd: true }, true);
+    reader.undoJump();
+  }
+  expect(await sit(await app.add('Comic', 40), slip, 'vertical')).toMatchObject(
+    { status: 'reading', currentPage: 24, pageOffset: 0.5 },
+  );
+});

@@ -19,11 +19,15 @@ export const VerticalViewer = memo((props: ViewerProps) => {
     () => layOutStrip(reader.comic.pageCount, sizes, screen.width),
     [reader, screen.width, sizes],
   );
+  const hasBegun = useStore(
+    reader.pages,
+    state => state.sizes.size + state.loaded.size > 0,
+  );
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const zoom = useStripZoom(scroller, screen);
   /** How much of the strip fits on the screen at this magnification. */
   const sight = screen.height / zoom.scale;
-  const { roughDepth, onScroll, turn, dragHandlers } = useStripScroll(
+  const { roughDepth, turn, handlers } = useStripScroll(
     reader,
     scroller,
     strip,
@@ -55,13 +59,12 @@ export const VerticalViewer = memo((props: ViewerProps) => {
           <Animated.View style={[styles.lens, screen, zoom.style]}>
             <GestureDetector gesture={zoom.scroll} touchAction="pan-y">
               <Animated.ScrollView
-                {...dragHandlers}
+                {...handlers}
                 ref={scroller}
                 testID="strip"
                 tabIndex={0}
-                onScroll={onScroll}
                 scrollEventThrottle={16}
-                scrollEnabled={!zoom.isPinching}
+                scrollEnabled={hasBegun && !zoom.isPinching}
                 scrollsToTop={false}
                 showsVerticalScrollIndicator={false}
                 contentInsetAdjustmentBehavior="never"

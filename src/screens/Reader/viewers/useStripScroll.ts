@@ -1,5 +1,5 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -11,10 +11,24 @@ import type { ReaderStore } from '../../../stores/reader';
 
 export type Scroller = AnimatedRef<Animated.ScrollView>;
 
+interface Scrolling {
+  depth: number;
+  slot: number;
+  /** The view has been sent to `depth`, and may not have got there. */
+  isAligning?: boolean;
+  /** It reached the bottom while that was only a guess. */
+  awaitsEnd?: boolean;
+  /** How far down a page of unknown size it stands. */
+  pointsIntoGuess?: number;
+  draggedFrom?: number;
+}
+
 /** A scroll view rounds its position, so less than this is not a move. */
 const ROUNDING = 1.5;
 /** A tap leaves a little of what was on screen in view. */
 const TAP_SHARE = 0.85;
+
+const differ = (a: number, b: number) => Math.abs(a - b) >= ROUNDING;
 
 /**
  * Ties the scroll position to the reader's place. The place is the truth: when
@@ -42,31 +56,25 @@ export function useStripScroll(
     ({ progress }) => (Math.floor((2 * depthAt(progress)) / sight) * sight) / 2,
   );
   const slot = useStore(reader, state => state.slot);
-  /** Until the last page has loaded, the bottom of the strip is only a guess. */
   const isEndKnown = useStore(
     reader.pages,
     state => state.sizes.has(lastPage) || state.loaded.has(lastPage),
   );
-  const scroll = useRef({
-    depth: 0,
-    slot,
-    awaitsEnd: false,
-    draggedFrom: 0,
-  }).current;
+  const [scroll] = useState<Scrolling>({ depth: 0, slot });
 
   const arrive = useCallback(
-    (depth: number) => {
+    (depth: number, endsJump = false) => {
       const { page, offset } = placeAt(strip, depth);
-      const atBottom = depth >= bottom - ROUNDING;
-      scroll.awaitsEnd = atBottom && !isEndKnown;
+      const atEnd = !differ(depth, bottom);
+      scroll.awaitsEnd = atEnd && !isEndKnown;
+      scroll.pointsIntoGuess = reader.pages.getState().sizes.has(page)
+        ? undefined
+        : depth - depthOf(strip, page, 0);
       reader.scrolledTo(
-        atBottom && isEndKnown
-          ? {
-              page: lastPage,
-              offset: page === lastPage ? offset : 0,
-              atEnd: true,
-            }
+        atEnd && isEndKnown
+          ? { page: lastPage, offset: page === lastPage ? offset : 0, atEnd }
           : { page, offset, atEnd: false },
+        endsJump,
       );
     },
     [bottom, isEndKnown, lastPage, reader, scroll, strip],
@@ -78,32 +86,48 @@ export function useStripScroll(
   }, [depthNow, scroll, scroller]);
 
   useLayoutEffect(() => {
-    if (Math.abs(depthNow() - scroll.depth) >= ROUNDING) {
-      align();
-    }
+    const { progress, beforeJump } = reader.getState();
     if (slot !== scroll.slot) {
-      scroll.slot = slot;
-      scroll.awaitsEnd = reader.getState().beforeJump !== null;
+      Object.assign(scroll, {
+        slot,
+        awaitsEnd: beforeJump !== null,
+        pointsIntoGuess: undefined,
+      });
+    }
+    if (scroll.pointsIntoGuess) {
+      // A share of the guess would be far down a page that proves to be a strip.
+      arrive(
+        Math.min(
+          depthOf(strip, progress.currentPage, 0) + scroll.pointsIntoGuess,
+          depthNow(),
+        ),
+      );
+    }
+    if (differ(depthNow(), scroll.depth)) {
+      scroll.isAligning = true;
+      align();
     }
     if (scroll.awaitsEnd && isEndKnown) {
       scroll.awaitsEnd = false;
-      if (depthNow() >= bottom - ROUNDING) {
-        arrive(bottom);
+      if (!differ(depthNow(), bottom)) {
+        arrive(bottom, true);
       }
     }
-  }, [align, arrive, bottom, depthNow, isEndKnown, reader, scroll, slot]);
-
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const depth = clamp(nativeEvent.contentOffset.y, 0, bottom);
-    if (Math.abs(depth - scroll.depth) >= ROUNDING) {
-      scroll.depth = depth;
-      arrive(depth);
-    }
-  }
+  }, [
+    align,
+    arrive,
+    bottom,
+    depthNow,
+    isEndKnown,
+    reader,
+    scroll,
+    slot,
+    strip,
+  ]);
 
   const turn = useCallback(
     (step: Step) => {
-      if (step > 0 && isEndKnown && depthNow() >= bottom - ROUNDING) {
+      if (step > 0 && isEndKnown && !differ(depthNow(), bottom)) {
         reader.finish();
       } else if (bottom > 0) {
         arrive(clamp(depthNow() + step * sight * TAP_SHARE, 0, bottom));
@@ -113,17 +137,37 @@ export function useStripScroll(
     [align, arrive, bottom, depthNow, isEndKnown, reader, sight],
   );
 
-  /** Pulling on from the bottom is a turn forward. */
-  const dragHandlers = {
+  const handlers = {
+    onScroll({
+      nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+    }) {
+      // Android scrolls before it resizes the content, and so stops short.
+      if (
+        scroll.isAligning &&
+        differ(contentSize.height - layoutMeasurement.height, bottom)
+      ) {
+        align();
+        return;
+      }
+      scroll.isAligning = false;
+      const depth = clamp(contentOffset.y, 0, bottom);
+      if (differ(depth, scroll.depth)) {
+        scroll.depth = depth;
+        arrive(depth);
+      }
+    },
+    onContentSizeChange: () => scroll.isAligning && align(),
     onScrollBeginDrag() {
+      scroll.isAligning = false;
       scroll.draggedFrom = scroll.depth;
     },
+    /** Pulling on from the bottom is a turn forward. */
     onScrollEndDrag() {
-      if (Math.min(scroll.draggedFrom, scroll.depth) >= bottom - ROUNDING) {
+      if (!differ(Math.min(scroll.draggedFrom ?? 0, scroll.depth), bottom)) {
         turn(1);
       }
     },
-  };
+  } satisfies ScrollViewProps;
 
-  return { roughDepth, onScroll, turn, dragHandlers };
+  return { roughDepth, turn, handlers };
 }
