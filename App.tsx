@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { CrashGuard } from './src/components/common/CrashGuard';
+import { TouchWatcher } from './src/components/common/TapShield';
 import { Toasts } from './src/components/common/Toasts';
 import { AppStack } from './src/navigations/AppStack';
 import type { PlatformServices } from './src/platform';
@@ -30,7 +31,9 @@ export function App({ platform, children }: Props) {
           )}
           <CrashGuard>
             <LaunchGate platform={platform}>
-              <AppStack />
+              <TouchWatcher>
+                <AppStack />
+              </TouchWatcher>
               <Toasts />
               {children}
             </LaunchGate>

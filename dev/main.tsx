@@ -2,6 +2,7 @@ import iconFont from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf?url
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import { messageOf } from '../src/rules/faults';
+import './longPress';
 import { createBrowserPlatform } from './platform';
 import { FirstVisit, wantsSamples } from './samples/FirstVisit';
 

@@ -42,6 +42,9 @@ export function createLibraryStore(settings: SettingsStore<AppSettings>) {
   }
 
   function showShelf(shelf: Shelf, passingSort: Sort | null = null) {
+    if (shelf === settings.getState().shelf) {
+      return;
+    }
     changeShown({ passingSort });
     settings.change({ shelf }).catch(ignore);
   }

@@ -3,7 +3,6 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 24 } as const;
 export const RADIUS = {
   s: 10,
   m: 14,
-  l: 18,
   card: 20,
   group: 22,
   sheet: 28,

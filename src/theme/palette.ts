@@ -2,7 +2,9 @@ const shared = {
   onAccent: '#FFFFFF',
   focusEdge: '#38BDF8',
   success: '#22A06B',
-  notice: '#E8A33D',
+  paper: '#FFFFFF',
+  /** Android's gestures pass through a view that is wholly clear. */
+  unseen: 'rgba(0, 0, 0, 0.004)',
   scrim: 'rgba(15, 27, 45, 0.45)',
   /** Behind and on whatever lies over artwork, in either scheme. */
   overArt: 'rgba(15, 27, 45, 0.7)',

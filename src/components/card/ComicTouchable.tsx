@@ -13,7 +13,7 @@ export interface ComicItemProps {
 }
 
 const MENU_ACTIONS = [{ name: 'longpress', label: 'More actions' }];
-const LONG_PRESS_MS = 400;
+export const LONG_PRESS_MS = 400;
 
 type Props = Omit<ComicItemProps, 'width'> &
   Pick<

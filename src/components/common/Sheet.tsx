@@ -19,6 +19,7 @@ import {
 } from '../../theme';
 import { RoundButton } from '../ui/Button';
 import { Type } from '../ui/Type';
+import { TapShield } from './TapShield';
 import { Toasts } from './Toasts';
 
 export interface SheetControl {
@@ -150,6 +151,7 @@ export function Sheet({
         </GestureHandlerRootView>
       </KeyboardAvoidingView>
       {isOpen && <Toasts />}
+      <TapShield />
     </Modal>
   );
 }

@@ -63,7 +63,10 @@ export function AddComicsScreen({
         ),
         linkComics('collection', collectionId, chosen),
       )
-      .then(navigation.goBack, toastFailure('Could not save the collection'));
+      .then(
+        () => navigation.isFocused() && navigation.goBack(),
+        toastFailure('Could not save the collection'),
+      );
 
   function grid() {
     if (!window || !members) {

@@ -7,9 +7,11 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ComicTouchable } from '../../components/card/ComicTouchable';
 import { CoverImage } from '../../components/card/CoverImage';
 import { Blank } from '../../components/common/Blank';
+import { TapShield } from '../../components/common/TapShield';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { FadeIn } from '../../components/ui/FadeIn';
@@ -23,8 +25,11 @@ import { stepOfTap } from '../../rules/pageLayout';
 import type { Database } from '../../services/database/database';
 import { findNextIssue } from '../../services/database/upNext';
 import type { ReaderStore } from '../../stores/reader';
-import { makeStyles, RADIUS, SPACE } from '../../theme';
+import { makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
 import { FavoriteToggle } from './FavoriteToggle';
+
+/** Someone flipping through taps at least this often. */
+const FLIPPING_MS = 700;
 
 interface Props {
   reader: ReaderStore;
@@ -47,6 +52,11 @@ export function EndCard({ reader, direction, isFavorite }: Props) {
   );
   const next = found?.next;
 
+  const swipeBack = Gesture.Pan()
+    .activeOffsetX(direction === 'rtl' ? -TARGET : TARGET)
+    .runOnJS(true)
+    .onStart(reader.leaveEnd);
+
   /** Tapping on past the end must not make the card come and go. */
   function tapOutside(x: number) {
     if (!x || stepOfTap(x / width, direction) !== 1) {
@@ -57,12 +67,14 @@ export function EndCard({ reader, direction, isFavorite }: Props) {
   return (
     <FadeIn style={styles.scrim}>
       <ScrollView contentContainerStyle={styles.room}>
-        <Pressable
-          role="button"
-          aria-label="Back to the last page"
-          onPress={event => tapOutside(event.nativeEvent.pageX)}
-          style={StyleSheet.absoluteFill}
-        />
+        <GestureDetector gesture={swipeBack}>
+          <Pressable
+            role="button"
+            aria-label="Back to the last page"
+            onPress={event => tapOutside(event.nativeEvent.pageX)}
+            style={StyleSheet.absoluteFill}
+          />
+        </GestureDetector>
         {found && (
           <View testID="end-card" style={styles.card}>
             <Blank icon="checkmark-done" title="Finished" message={title}>
@@ -109,6 +121,7 @@ export function EndCard({ reader, direction, isFavorite }: Props) {
           </View>
         )}
       </ScrollView>
+      <TapShield pause={FLIPPING_MS} />
     </FadeIn>
   );
 }

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
+import { TapShield } from '../../components/common/TapShield';
 import { useLaunched } from '../../contexts/launched';
 import { useAppState } from '../../hooks/useAppState';
 import { useSheet } from '../../hooks/useSheet';
@@ -96,6 +97,7 @@ export function Sitting({ opened, settings, screen }: Props) {
         comicId={opened.comic.id}
         override={marks.directionOverride}
       />
+      <TapShield />
     </>
   );
 }
