@@ -13,7 +13,7 @@ function parseXml(xml: string): unknown {
       removeNSPrefix: true,
       htmlEntities: true,
       transformTagName: name => name.toLowerCase(),
-    }).parse(xml);
+    }).parse(xml.replace(/<br\s*\/?>/gi, '\n'));
   } catch {
     return null;
   }

@@ -22,6 +22,8 @@ const MARKED_ISSUE = /#\s?(-?\d+(?:\.[a-z\d]+|[a-z]+)?)(?=[\s,:]|$)/i;
 const PADDED_ISSUE = /\s(0\d+(?:\.\d+)?)(?=\s-\s|$)/;
 /** So does a year straight after it: "Night Harbor 112 (2018)". */
 const DATED = /\s\d{1,3}(?:\.\d+)?\s*(?:\(of \d+\)\s*)?\(\d{4}\)/i;
+/** Or straight before it: "Night Harbor (2016) 100". */
+const AFTER_YEAR = /\(\d{4}\)\s\d/;
 const LAST_NUMBER = /\s(\d{1,3}(?:\.\d+)?)$/;
 /** "Chapter 012" and "Scan 003" number a thing without naming its series. */
 const COUNTING_WORD =
@@ -38,7 +40,9 @@ export function cluesFromTitle(title: string): TitleClues {
   const issue =
     MARKED_ISSUE.exec(rest) ??
     PADDED_ISSUE.exec(rest) ??
-    (DATED.test(title) ? LAST_NUMBER.exec(rest) : null);
+    (DATED.test(title) || AFTER_YEAR.test(title)
+      ? LAST_NUMBER.exec(rest)
+      : null);
 
   const end = Math.min(volume?.index ?? Infinity, issue?.index ?? Infinity);
   const series = withoutTrailingMarks(

@@ -24,6 +24,7 @@ test.each([
   ['Night Harbor 012 (2018) (digital)', 'Night Harbor', '12', null, 2018],
   ['Night Harbor 112 (2018)', 'Night Harbor', '112', null, 2018],
   ['Night Harbor Vol. 2 #1.5 - The Tide', 'Night Harbor', '1.5', 2, null],
+  ['Night Harbor (2016) 100', 'Night Harbor', '100', null, 2016],
   ['Harbor 2099 001', 'Harbor 2099', '1', null, null],
   ['2000 AD', null, null, null, null],
   ['100 Bullets', null, null, null, null],
@@ -64,6 +65,15 @@ test.each([
   '\0\u0001 no XML',
 ])('what is invalid in %j is dropped', xml => {
   expect(detailsOf('Harbor #2.cbz', xml)).toEqual(detailsOf('Harbor #2.cbz'));
+});
+
+test('a stray line break tag costs no field', () => {
+  const xml =
+    '<ComicInfo><Summary>Fog.<br>Rain.</Summary><Year>2018</Year></ComicInfo>';
+  expect(detailsOf('a.cbz', xml)).toMatchObject({
+    summary: 'Fog.\nRain.',
+    year: 2018,
+  });
 });
 
 const RULES = { ...FIELD_RULES, name: validName, note: validNote };

@@ -80,3 +80,28 @@ test('an edit joins a comic to its series', async () => {
   expect((await findNextIssue(app.db, saga[3])).title).toBe('Saga #10');
   expect(await findNextIssue(app.db, saga[10])).toBeUndefined();
 });
+
+test('issues stay in order when only some name their volume', async () => {
+  const setVolume = (issue, volume) =>
+    editComic(app.db, saga[issue], { volume }, 0);
+  const nextOf = async issue =>
+    (await findNextIssue(app.db, saga[issue]))?.title;
+  await setVolume(1, 2018);
+  await setVolume(10, 2018);
+  await finish(saga[1]);
+  expect(await upNext()).toEqual(['Saga #2']);
+  expect([await nextOf(3), await nextOf(10)]).toEqual(['Saga #10', undefined]);
+
+  await app.add('Saga v2019 #1');
+  expect([await nextOf(1), await nextOf(10)]).toEqual([
+    'Saga #2',
+    'Saga v2019 #1',
+  ]);
+});
+
+test('volumes without issue numbers follow one another', async () => {
+  await app.add('Tale v10');
+  await app.add('Tale v03');
+  await finish(await app.add('Tale v02'));
+  expect(await upNext()).toEqual(['Tale v03']);
+});

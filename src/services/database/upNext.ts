@@ -2,13 +2,32 @@ import type { ComicCard } from '../../rules/comic';
 import { readCards } from './cards';
 import type { Database } from './database';
 
-/** The first comic in the series of `previous` that comes after it. */
-const following = (condition: string) => `(
-  SELECT later.importOrder FROM Comic AS later
-  WHERE later.seriesKey = previous.seriesKey AND ${condition}
-    AND (later.placeInSeries, later.importOrder) > (previous.placeInSeries, previous.importOrder)
-  ORDER BY later.placeInSeries, later.importOrder LIMIT 1
-)`;
+const firstLater = (condition: string, keys: string[]) => {
+  const keysOf = (comic: string) => keys.map(key => `${comic}.${key}`).join();
+  return `(
+    SELECT later.importOrder FROM Comic AS later
+    WHERE later.seriesKey = previous.seriesKey AND ${condition}
+      AND (${keysOf('later')}) > (${keysOf('previous')})
+    ORDER BY ${keysOf('later')} LIMIT 1
+  )`;
+};
+
+const IN_SERIES_ORDER = ['placeInSeries', 'importOrder'];
+/** Files from different sources often differ in whether they name a volume. */
+const IN_SAME_RUN = '(later.volume = previous.volume) IS NOT FALSE';
+
+/** The comic after `previous`: the next issue of its run, or else what follows the run. */
+const following = (condition: string) => {
+  const inRun = firstLater(`${condition} AND ${IN_SAME_RUN}`, [
+    'issueKey',
+    ...IN_SERIES_ORDER,
+  ]);
+  const pastRun = firstLater(
+    `${condition} AND (${IN_SAME_RUN} AND later.issueKey < previous.issueKey) IS NOT TRUE`,
+    IN_SERIES_ORDER,
+  );
+  return `coalesce(${inRun}, ${pastRun})`;
+};
 
 // The count shows a new finish even if the clock has been set back.
 const FINISHES = `

@@ -46,7 +46,7 @@ export const library = [
   `CREATE INDEX ComicReading ON Comic (lastReadAt) WHERE status = 'reading'`,
   `CREATE INDEX ComicFinished ON Comic (seriesKey, finishedAt, placeInSeries)
     WHERE status = 'finished'`,
-  `CREATE INDEX ComicUnread ON Comic (seriesKey, placeInSeries)
+  `CREATE INDEX ComicUnread ON Comic (seriesKey, issueKey, placeInSeries)
     WHERE status = 'unread'`,
   `CREATE INDEX ComicUnderWay ON Comic (seriesKey)
     WHERE status = 'reading' OR isSetAside = 1`,
