@@ -12,6 +12,8 @@ interface ScrollPlace {
   /** The first row in view, unless the list is at its top. */
   row?: ListRow;
   offset?: number;
+  /** That row's first comic, and the window in which it was seen. */
+  anchor?: { id?: string; matches: number; shift: number };
 }
 
 /** A query's count, and the few of its comics that are near the screen. */
@@ -21,6 +23,8 @@ export interface ComicWindow {
   /** Before the shelf's cap. */
   matches: number;
   count: number;
+  /** How many places imports and deletes have moved the comics in view. */
+  shift: number;
   place: ScrollPlace;
   comicAt(index: number): ComicCard | undefined;
   onScrolled(row: ListRow | undefined, offset: number): void;
@@ -55,7 +59,14 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
         counting,
         listCards(db, query, now, start, start + MAX_LOADED),
       ]);
-      return { query, now, matches, place, start, cards };
+      const { anchor, row } = place;
+      const found = cards.findIndex(card => card.id === anchor?.id);
+      const moved =
+        row && found >= 0 && matches !== anchor?.matches
+          ? start + found - row.first
+          : 0;
+      const shift = (anchor?.shift ?? 0) + moved;
+      return { query, now, matches, shift, place, start, cards };
     },
     [places, query],
   );
@@ -69,7 +80,13 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
         comicAt: index => loaded.cards[index - loaded.start],
         onScrolled(row, offset) {
           const hasMoved = startFor(row) !== startFor(loaded.place.row);
-          Object.assign(loaded.place, { row, offset });
+          const { matches, shift } = loaded;
+          const id = row && loaded.cards[row.first - loaded.start]?.id;
+          Object.assign(loaded.place, {
+            row,
+            offset,
+            anchor: { id, matches, shift },
+          });
           if (hasMoved) {
             reload();
           }

@@ -1,5 +1,5 @@
 const { LANDSCAPE } = require('../support/chromium');
-const { cbz } = require('../support/comics');
+const { cbz, numbers } = require('../support/comics');
 const { growLibrary } = require('../support/largeLibrary');
 const { expect, test } = require('./harness');
 
@@ -8,9 +8,9 @@ const [ONE, TWO, THREE] = HARBOR;
 const stockHarbor = app =>
   app.stock(...HARBOR.map(title => cbz(`${title}.cbz`, 6)));
 const counts = app => app.role('tablist', 'Shelves').getByRole('tab');
-const expectCounts = (app, ...numbers) =>
+const expectCounts = (app, ...shown) =>
   expect(counts(app)).toHaveText(
-    numbers.map(number => new RegExp(`\\D${number}$`)),
+    shown.map(number => new RegExp(`\\D${number}$`)),
   );
 
 test('Reading: continue, set aside, undo and come back', async ({ app }) => {
@@ -179,6 +179,9 @@ test('10,000 comics mount few cells, and a shelf keeps its place', async ({
   await app.forward();
   expect(await app.id('comic-tile').count()).toBeLessThan(50);
   await app.closeReader();
+  await expect.poll(top).toBe(before);
+
+  await app.stock(...numbers(12).map(number => cbz(`A ${number}.cbz`, 1)));
   await expect.poll(top).toBe(before);
 
   await app.page.setViewportSize(LANDSCAPE);

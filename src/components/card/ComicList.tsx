@@ -54,7 +54,6 @@ interface Props {
   renderRow(row: ListRow): ReactElement | null;
 }
 
-const keyOf = (row: ListRow) => row.kind + row.first;
 const kindOf = (row: ListRow) => row.kind;
 
 function PlacedList({ window, rows, renderRow }: Props) {
@@ -80,6 +79,12 @@ function PlacedList({ window, rows, renderRow }: Props) {
     ({ item }: { item: ListRow }) => renderRow(item),
     [renderRow],
   );
+
+  // A row's key moves with its comics, and FlashList scrolls to keep it in view.
+  const { columns } = useCoverColumns();
+  const shift = Math.round(window.shift / columns) * columns;
+  const keyOf = (row: ListRow) =>
+    row.kind + (row.kind === 'covers' ? row.first - shift : row.first);
 
   function onScroll({ contentOffset }: NativeScrollEvent) {
     const index = list.current?.getFirstVisibleIndex() ?? 0;
