@@ -45,7 +45,7 @@ export const FIELD_RULES: {
   summary: optionalText,
 };
 
-export const TYPED_FIELDS = Object.keys(FIELD_RULES) as TypedField[];
+const TYPED_FIELDS = Object.keys(FIELD_RULES) as TypedField[];
 
 export type TypedDetails = Record<TypedField, string>;
 

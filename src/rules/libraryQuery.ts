@@ -65,7 +65,7 @@ export const SEARCH_DEBOUNCE_MS = 250;
 export const NEWEST_FIRST: Sort = { key: 'addedAt', ascending: false };
 
 export const RECENT_DAYS = 30;
-export const RECENT_CAP = 50;
+const RECENT_CAP = 50;
 
 /** The shelves that ignore the saved sort. */
 export const FIXED_SORTS: Partial<Record<Shelf, Sort>> = {

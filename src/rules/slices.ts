@@ -17,3 +17,24 @@ export function slicesOf({ height }: Size): Slice[] {
     height: Math.min(step, height - index * step),
   }));
 }
+
+/** Such a page is read by its width, so a cap on its long edge would blur it. */
+export const isStripShaped = ({ width, height }: Size) => height > 3 * width;
+
+const STRIP_PIXELS = 20_000_000;
+const LONGEST_BITMAP = 32_000;
+
+/** The height at which to draw a strip, as near `wantedWidth` wide as memory allows. */
+export function stripHeight(
+  { width, height }: Size,
+  wantedWidth: number,
+): number {
+  const shape = height / width;
+  return Math.round(
+    Math.min(
+      wantedWidth * shape,
+      Math.sqrt(STRIP_PIXELS * shape),
+      LONGEST_BITMAP,
+    ),
+  );
+}

@@ -3,6 +3,8 @@ import type { EntryRef } from '../platform/archive';
 import type { ComicFile } from '../rules/comic';
 import { UnreadableFile } from '../rules/faults';
 import { MAX_PAGE_BYTES } from '../rules/limits';
+import { isStripShaped, stripHeight } from '../rules/slices';
+import { readImageHeader } from './imageHeader';
 import { inDocuments } from './paths';
 import { ignore } from './tasks';
 
@@ -11,7 +13,7 @@ export interface PagedFile extends ComicFile {
   entries: readonly EntryRef[];
 }
 
-/** Writes one page as an image. A PDF's is at most `pdfEdge` pixels long. */
+/** Writes one page as an image. A PDF's is `pdfEdge` pixels long, or if a strip, wide. */
 export async function writePageImage(
   platform: PlatformServices,
   file: PagedFile,
@@ -23,6 +25,16 @@ export async function writePageImage(
   const entry = file.entries[index];
   if (file.format === 'pdf') {
     await platform.pdf.renderPage(path, index, pdfEdge, target);
+    const size = await readImageHeader(platform.files, target);
+    if (isStripShaped(size)) {
+      await platform.files.remove(target);
+      await platform.pdf.renderPage(
+        path,
+        index,
+        stripHeight(size, pdfEdge),
+        target,
+      );
+    }
   } else if (entry) {
     await platform.archives[file.format].extract(
       path,

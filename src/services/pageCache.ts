@@ -72,14 +72,13 @@ export function createPageCache(
 
   const size = async () => sizeOf(await filesUnder(files, root));
 
-  async function obtainAll(
+  async function findOrWrite(
     keys: readonly string[],
     write: (targetOf: (key: string) => string) => Promise<void>,
   ) {
     const paths = keys.map(pathOf);
-    const allExist = async () =>
-      (await Promise.all(paths.map(path => files.exists(path)))).every(Boolean);
-    if (await allExist()) {
+    const found = await Promise.all(paths.map(path => files.exists(path)));
+    if (found.every(Boolean)) {
       return paths;
     }
     const attempt = platform.newId();
@@ -87,22 +86,29 @@ export function createPageCache(
     try {
       await files.makeFolder(folderOf(paths[0] ?? root));
       await write(partialOf);
-      for (const key of keys) {
-        const isThere = await files.exists(pathOf(key));
-        await (isThere
+      for (const [index, key] of keys.entries()) {
+        await (found[index]
           ? files.remove(partialOf(key))
           : files.move(partialOf(key), pathOf(key)));
         accounting(() => account(key)).catch(ignore);
       }
     } catch (error) {
       await Promise.allSettled(keys.map(key => files.remove(partialOf(key))));
-      // Another caller may have made the same files meanwhile.
-      if (!(await allExist())) {
-        throw error;
-      }
+      throw error;
     }
     return paths;
   }
+
+  // Two callers that each walked a solid archive would keep restarting it.
+  const underWay = new Map<string, Promise<string[]>>();
+  const obtainAll: PageCache['obtainAll'] = (keys, write) => {
+    const name = keys.join();
+    const paths =
+      underWay.get(name) ??
+      findOrWrite(keys, write).finally(() => underWay.delete(name));
+    underWay.set(name, paths);
+    return paths;
+  };
 
   return {
     async obtain(key, write) {

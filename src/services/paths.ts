@@ -3,8 +3,8 @@ import type { ComicFile, Format } from '../rules/comic';
 
 /** Relative to the documents folder, which iOS moves when the app updates. */
 export const LIBRARY_FOLDER = 'library';
-export const COMICS_FOLDER = `${LIBRARY_FOLDER}/comics`;
-export const COVERS_FOLDER = `${LIBRARY_FOLDER}/covers`;
+const COMICS_FOLDER = `${LIBRARY_FOLDER}/comics`;
+const COVERS_FOLDER = `${LIBRARY_FOLDER}/covers`;
 export const STAGING_FOLDER = `${LIBRARY_FOLDER}/staging`;
 
 export function comicFileOf(id: string, format: Format): ComicFile {

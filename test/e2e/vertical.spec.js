@@ -1,5 +1,5 @@
 const { LANDSCAPE } = require('../support/chromium');
-const { cbz, numbers, png, zip } = require('../support/comics');
+const { cbz, numbers, pdf, png, zip } = require('../support/comics');
 const { expect, test } = require('./harness');
 
 const scrollTo = (app, depth) =>
@@ -101,4 +101,13 @@ test('the page stays put as sizes arrive and the tablet rotates', async ({
   await app.page.setViewportSize(LANDSCAPE);
   await expect.poll(() => box(app, 20)).toMatchObject({ y: 0, width: 1180 });
   await expect(app.id('page-label')).toHaveText('Page 20 of 30');
+});
+
+test('a PDF strip is drawn by its width, in slices', async ({ app }) => {
+  await openVertically(app, pdf('Strip.pdf', 1, [690, 31200]));
+  const slice = app.id('page-1').locator('img').first();
+  await expect(slice).toHaveJSProperty('naturalHeight', 2048);
+  expect(await slice.evaluate(image => image.naturalWidth)).toBeGreaterThan(
+    640,
+  );
 });

@@ -42,6 +42,7 @@ test('a solid archive is decoded once, in its own order', async () => {
     describedRar('Solid.cbr', entries, true),
   );
   watchExtractions();
+  app.standby.prepare(comicId);
   const reader = await app.read(comicId);
   for (const number of numbers(20)) {
     expect(

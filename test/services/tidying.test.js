@@ -125,7 +125,7 @@ test('saving info writes only what was edited', async () => {
   expect((await readInfo(app.db, a)).values.tag).toEqual(['red']);
 });
 
-test('a page has one bookmark, which Mark unread keeps', async () => {
+test('a page has one bookmark, and nothing but removing it loses its note', async () => {
   const bookmark = {
     id: 'first',
     comicId: a,
@@ -133,7 +133,8 @@ test('a page has one bookmark, which Mark unread keeps', async () => {
     note: 'Kept',
     createdAt: 0,
   };
-  await addBookmark(app.db, bookmark);
+  await addBookmark(app.db, { ...bookmark, note: null });
+  await addBookmark(app.db, { ...bookmark, id: 'undone' });
   await addBookmark(app.db, { ...bookmark, id: 'second', note: null });
   await app.mark('read', a);
   await app.mark('unread', a);

@@ -70,15 +70,13 @@ function cbz(name, pageCount = 20, { sizes = {}, extra } = {}) {
   });
 }
 
-async function pdf(name, pageCount = 20) {
+async function pdf(name, pageCount = 20, [width, height] = [400, 600]) {
   const { PDFDocument, rgb } = require('pdf-lib');
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setTitle(name);
   for (const number of numbers(pageCount)) {
     const color = rgb(...colorOfPage(number).map(part => part / 255));
-    document
-      .addPage([400, 600])
-      .drawRectangle({ width: 400, height: 600, color });
+    document.addPage([width, height]).drawRectangle({ width, height, color });
   }
   return file(name, await document.save());
 }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { PALETTES } from '../../theme';
 
 interface Props {
   uri: string;
@@ -18,7 +19,7 @@ const ALLOW_DOWNSCALING = Platform.OS === 'android';
 /** One image of a page. It stays clear until it has loaded, so it is drawn once. */
 export const PageSlice = memo(
   ({ uri, label, isShared, onError, ...band }: Props) => {
-    const [hasLoaded, setHasLoaded] = useState(isShared);
+    const [hasLoaded, setHasLoaded] = useState(false);
     return (
       <Image
         source={{ uri }}
@@ -30,7 +31,11 @@ export const PageSlice = memo(
         allowDownscaling={ALLOW_DOWNSCALING}
         onLoad={() => setHasLoaded(true)}
         onError={onError}
-        style={[styles.slice, band, !hasLoaded && styles.clear]}
+        style={[
+          styles.slice,
+          band,
+          hasLoaded ? styles.paper : !isShared && styles.clear,
+        ]}
       />
     );
   },
@@ -38,5 +43,7 @@ export const PageSlice = memo(
 
 const styles = StyleSheet.create({
   slice: { position: 'absolute', left: 0, right: 0 },
+  // Line art on a clear ground would vanish into a black background.
+  paper: { backgroundColor: PALETTES.light.paper },
   clear: { opacity: 0 },
 });

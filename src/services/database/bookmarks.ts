@@ -20,10 +20,13 @@ export function listBookmarks(
   );
 }
 
-/** A page that has a bookmark keeps the one it has. */
+/** A page that has a bookmark keeps it, and takes the note if it has none. */
 export function addBookmark(db: Database, bookmark: Bookmark): Promise<void> {
   const { sql, params } = insertRow('Bookmark', bookmark);
-  return db.write({ sql: `${sql} ON CONFLICT DO NOTHING`, params });
+  return db.write({
+    sql: `${sql} ON CONFLICT DO UPDATE SET note = coalesce(note, excluded.note)`,
+    params,
+  });
 }
 
 export async function setBookmarkNote(

@@ -38,6 +38,7 @@ export function BrokenPage({ index, reason, onRetry }: Props) {
 const useStyles = makeStyles(palette => ({
   card: {
     width: 340,
+    maxWidth: '100%',
     borderRadius: RADIUS.sheet,
     backgroundColor: palette.surface,
   },

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { PageSlice } from '../../../components/comic/PageSlice';
 import { useLaunched } from '../../../contexts/launched';
 import type { Size } from '../../../rules/geometry';
+import { isStripShaped } from '../../../rules/slices';
 import { inDocuments } from '../../../services/paths';
 import type { ReaderStore } from '../../../stores/reader';
 import { usePalette } from '../../../theme';
@@ -68,7 +69,7 @@ export const Page = memo(
             )
           );
         })}
-        {image && comic.format === 'pdf' && (
+        {image && comic.format === 'pdf' && !isStripShaped(image) && (
           <PdfPage
             path={inDocuments(files, comic.filePath)}
             index={index}
