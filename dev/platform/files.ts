@@ -1,10 +1,14 @@
+import { transfer } from 'comlink';
 import type { FileStore, FolderItem } from '../../src/platform/files';
 import { folderOf } from '../../src/services/paths';
-import { readerOf } from './blobReader';
+import { fileEngine } from './engines';
 import { fileAt, folderAt, handleAt, nameOf } from './opfs';
 
 declare global {
   interface FileSystemFileHandle {
+    createSyncAccessHandle(options: {
+      mode: 'read-only';
+    }): Promise<FileSystemSyncAccessHandle>;
     move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
   }
 }
@@ -57,7 +61,21 @@ export const files: FileStore = {
     folderAt(folderOf(path))
       .then(folder => folder.removeEntry(nameOf(path), { recursive: true }))
       .catch(ifMissing(undefined)),
-  open: async path => readerOf(await fileAt(path)),
+  // Not by the file's byte stream, where a read now and then never ends.
+  async open(path) {
+    const file = await fileAt(path);
+    let position = 0;
+    return {
+      async read(length, spent) {
+        const at = position;
+        position += length;
+        return spent?.length === length
+          ? fileEngine.readInto(transfer(spent, [spent.buffer]), path, at)
+          : new Uint8Array(await file.slice(at, at + length).arrayBuffer());
+      },
+      close() {},
+    };
+  },
   async freeSpace() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

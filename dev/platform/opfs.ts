@@ -34,6 +34,13 @@ export async function fileAt(path: string): Promise<File> {
   return (await handleAt(path)).getFile();
 }
 
+/** Any number of workers may read one file at once. */
+export async function openForReading(
+  path: string,
+): Promise<FileSystemSyncAccessHandle> {
+  return (await handleAt(path)).createSyncAccessHandle({ mode: 'read-only' });
+}
+
 /** Makes a file from whatever `produce` appends. Only a worker may call it. */
 export async function writeFile(
   path: string,

@@ -9,7 +9,7 @@ export function pickedFile(file: File): PickedFile {
     size: file.size,
     stagedBytes: 0,
     copyTo: (path, onProgress) =>
-      fileEngine.store(file, path, proxy(onProgress)),
+      fileEngine.copy(file, path, proxy(onProgress)),
     release: async () => {},
   };
 }

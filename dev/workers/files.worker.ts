@@ -1,29 +1,40 @@
-import { expose } from 'comlink';
+import { expose, transfer } from 'comlink';
 import type { ImageCut, ImageFormat } from '../../src/platform/images';
 import { MEGABYTE } from '../../src/rules/limits';
-import { readerOf } from '../platform/blobReader';
-import { fileAt, writeFile } from '../platform/opfs';
+import { fileAt, handleAt, openForReading, writeFile } from '../platform/opfs';
 import './carryFaults';
 
-const CHUNK = 2 * MEGABYTE;
+const COPY_STEP = 32 * MEGABYTE;
 
-function store(
-  blob: Blob,
+/** The browser does the copying, so none of the file passes through here. */
+async function copy(
+  file: File,
   path: string,
-  onProgress?: (bytes: number) => void,
-): Promise<void> {
-  return writeFile(path, async append => {
-    const reader = readerOf(blob);
-    let copied = 0;
-    let chunk = await reader.read(CHUNK);
-    while (chunk.length > 0) {
-      append(chunk);
-      copied += chunk.length;
-      onProgress?.(copied);
-      chunk = await reader.read(CHUNK, chunk);
-    }
-  });
+  onProgress: (bytes: number) => void,
+) {
+  const output = await (await handleAt(path, true)).createWritable();
+  for (let at = 0; at < file.size; at += COPY_STEP) {
+    onProgress(at);
+    await output.write(file.slice(at, at + COPY_STEP));
+  }
+  await output.close();
 }
+
+async function readInto(bytes: Uint8Array, path: string, at: number) {
+  const input = await openForReading(path);
+  try {
+    return transfer(bytes.subarray(0, input.read(bytes, { at })), [
+      bytes.buffer,
+    ]);
+  } finally {
+    input.close();
+  }
+}
+
+const store = (blob: Blob, path: string) =>
+  writeFile(path, async append =>
+    append(new Uint8Array(await blob.arrayBuffer())),
+  );
 
 async function storeCuts(
   bitmap: ImageBitmap,
@@ -62,7 +73,8 @@ async function storeCuts(
 }
 
 const engine = {
-  store,
+  copy,
+  readInto,
   storeJpeg: (bitmap: ImageBitmap, target: string) =>
     storeCuts(
       bitmap,

@@ -1,7 +1,7 @@
 import { getUnrar } from 'node-unrar-js/esm/js/unrar.singleton';
 import wasmAddress from 'node-unrar-js/esm/js/unrar.wasm?url';
 import { UnreadableFile } from '../../src/rules/faults';
-import { handleAt } from '../platform/opfs';
+import { openForReading } from '../platform/opfs';
 import { exposeArchives } from './archiveEngine';
 import { startWalk, type Unrar, type Walk } from './rarWalk';
 
@@ -11,7 +11,7 @@ const engine: Promise<Unrar> = fetch(wasmAddress).then(async response =>
 
 exposeArchives(async path => {
   const unrar = await engine;
-  const input = await (await handleAt(path)).createSyncAccessHandle();
+  const input = await openForReading(path);
   /** Kept between calls, so that reading on decodes a solid archive only once. */
   let walk: Walk | undefined;
 

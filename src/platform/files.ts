@@ -9,7 +9,7 @@ export interface FolderItem {
 export interface ByteReader {
   /**
    * The next `length` bytes, or as many as are left. `spent` is an earlier
-   * result that is no longer needed, and may be freed at once.
+   * result that is no longer needed, and may be overwritten.
    */
   read(length: number, spent?: Uint8Array): Promise<Uint8Array>;
   close(): void;
