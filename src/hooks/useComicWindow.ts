@@ -36,6 +36,18 @@ export const MAX_LOADED = 4 * STEP;
 const startFor = (row?: ListRow) =>
   Math.max(0, Math.floor((row?.first ?? 0) / STEP) - 1) * STEP;
 
+export function readWindow(
+  db: Database,
+  query: LibraryQuery,
+  now: number,
+  start: number,
+) {
+  return Promise.all([
+    countMatches(db, query, now),
+    listCards(db, query, now, start, start + MAX_LOADED),
+  ]);
+}
+
 /** It answers for the last query until this one's comics have arrived. */
 export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
   const [places] = useState(() => new Map<string, ScrollPlace>());
@@ -50,15 +62,14 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
         kept?.queryKey === queryKey ? kept : { queryKey };
       places.set(name, place);
 
-      const counting = countMatches(db, query, now);
-      if (place.row && place.row.first >= (await counting)) {
+      if (
+        place.row &&
+        place.row.first >= (await countMatches(db, query, now))
+      ) {
         place.row = undefined;
       }
       const start = startFor(place.row);
-      const [matches, cards] = await Promise.all([
-        counting,
-        listCards(db, query, now, start, start + MAX_LOADED),
-      ]);
+      const [matches, cards] = await readWindow(db, query, now, start);
       const { anchor, row } = place;
       const found = cards.findIndex(card => card.id === anchor?.id);
       const moved =

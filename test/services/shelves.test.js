@@ -1,5 +1,5 @@
 import { editComic } from '../../src/services/database/edits';
-import { countMatches } from '../../src/services/database/shelves';
+import { countMatches, listCards } from '../../src/services/database/shelves';
 import { DAY, openLibrary, SCREEN } from '../fakes/library';
 import { numbers } from '../support/comics';
 
@@ -177,4 +177,15 @@ test('typing searches after a pause of 250 ms', () => {
   jest.advanceTimersByTime(1);
   expect(app.library.getState().search).toBe('harbor');
   jest.useRealTimers();
+});
+
+test('a shelf that was read ahead needs no query, and never outlives a write', async () => {
+  const id = await app.add('A');
+  const favorites = { shelf: 'favorites' };
+  await listCards(app.db.ahead(), app.queryOf(favorites), app.device.time);
+  app.device.beforeCall = jest.fn();
+  expect(await app.titles(favorites)).toEqual([]);
+  expect(app.device.beforeCall).not.toHaveBeenCalled();
+  await app.mark('favorite', id);
+  expect(await app.titles(favorites)).toEqual(['A']);
 });

@@ -39,6 +39,7 @@ export function LibraryControls({
   const { library } = useLaunched();
   const { width, margin, fontScale } = useContentFrame();
   const sorting = useSheet();
+  const sort = FIXED_SORTS[query.shelf] ?? query.sort;
   const isOneLine = width >= ONE_LINE_FROM * fontScale;
   return (
     <View style={isOneLine && styles.oneLine}>
@@ -51,9 +52,9 @@ export function LibraryControls({
       >
         <Search />
         <ToolButton
-          label={SORT_NAMES[query.sort.key]}
-          aria-label={`Sort: ${sortLabel(query.sort)}`}
-          icon={query.sort.ascending ? 'arrow-up' : 'arrow-down'}
+          label={SORT_NAMES[sort.key]}
+          aria-label={`Sort: ${sortLabel(sort)}`}
+          icon={sort.ascending ? 'arrow-up' : 'arrow-down'}
           disabled={query.shelf in FIXED_SORTS}
           onPress={() => sorting.open()}
         />
@@ -76,7 +77,7 @@ export function LibraryControls({
           />
         ))}
       </View>
-      <SortSheet {...sorting.control} title="Sort" sort={query.sort} />
+      <SortSheet {...sorting.control} title="Sort" sort={sort} />
     </View>
   );
 }

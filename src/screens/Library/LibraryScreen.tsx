@@ -15,7 +15,12 @@ import { ShelfBlank, ShelfLoading } from './ShelfBlank';
 import { type ShelfActions, ShelfList } from './ShelfList';
 import { Standby } from './Standby';
 import { useImporting } from './useImporting';
-import { useLibraryQuery, useShelfCounts, useShelfLeads } from './useShelves';
+import {
+  useLibraryQuery,
+  useShelfCounts,
+  useShelfLeads,
+  useShelvesAhead,
+} from './useShelves';
 
 export function LibraryScreen() {
   const { library } = useLaunched();
@@ -23,6 +28,7 @@ export function LibraryScreen() {
   const window = useComicWindow(query);
   const leads = useShelfLeads();
   const counts = useShelfCounts(query);
+  useShelvesAhead(window);
   const selection = useStore(library, state => state.selection);
   const importing = useImporting();
   const menu = useSheet<ComicCard>();

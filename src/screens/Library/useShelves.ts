@@ -1,9 +1,11 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useLaunched } from '../../contexts/launched';
+import { type ComicWindow, readWindow } from '../../hooks/useComicWindow';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useSettled } from '../../hooks/useSettled';
 import {
-  FIXED_SORTS,
+  isNarrowed,
   type LibraryQuery,
   SHELVES,
   shownOf,
@@ -13,6 +15,7 @@ import {
 import type { Database } from '../../services/database/database';
 import { countMatches, listCards } from '../../services/database/shelves';
 import { listUpNext } from '../../services/database/upNext';
+import { ignore } from '../../services/tasks';
 
 export type ShelfQuery = LibraryQuery & { sort: Sort };
 
@@ -31,7 +34,7 @@ export function useLibraryQuery(): ShelfQuery {
       shelf,
       search,
       filters,
-      sort: FIXED_SORTS[shelf] ?? passingSort ?? { key, ascending },
+      sort: passingSort ?? { key, ascending },
     }),
     [ascending, filters, key, passingSort, search, shelf],
   );
@@ -72,3 +75,22 @@ export type ShelfLeads = Awaited<ReturnType<typeof readLeads>>;
 
 /** What stands above a shelf, whatever the search and the filters. */
 export const useShelfLeads = () => useLiveQuery(readLeads);
+
+const IDLE_MS = 200;
+/** Recently Added asks a new question each time, since it goes by the clock. */
+const READ_AHEAD = SHELVES.filter(shelf => shelf !== 'recent');
+
+/** While the shelf shown is idle, reads the tops of the others. */
+export function useShelvesAhead(window: ComicWindow | undefined): void {
+  const { db } = useLaunched().services;
+  const idle = useSettled(window, IDLE_MS);
+  useEffect(() => {
+    if (idle && !isNarrowed(idle.query)) {
+      for (const shelf of READ_AHEAD) {
+        readWindow(db.ahead(), { ...idle.query, shelf }, idle.now, 0).catch(
+          ignore,
+        );
+      }
+    }
+  }, [db, idle]);
+}

@@ -8,6 +8,8 @@ export interface Database {
   write(...statements: Statement[]): Promise<void>;
   /** One transaction of bookkeeping that no screen shows. */
   writeQuietly(...statements: Statement[]): Promise<void>;
+  /** The same database, keeping each answer for any reader until the next write. */
+  ahead(): Database;
   /** Returns the function that stops listening. */
   onWrite(listener: () => void): () => void;
 }
@@ -27,14 +29,28 @@ export async function openDatabase(
   }
 
   const writes = createListeners<[]>();
-  return {
-    read: <Row>(sql: string, params?: readonly SqlValue[]) =>
-      connection.execute({ sql, params }) as Promise<Row[]>,
+  const kept = new Map<string, Promise<unknown[]>>();
+
+  function read<Row>(sql: string, params?: readonly SqlValue[], keeps = false) {
+    const question = sql + JSON.stringify(params);
+    const answer = kept.get(question) ?? connection.execute({ sql, params });
+    if (keeps) {
+      kept.set(question, answer);
+      answer.catch(() => kept.delete(question));
+    }
+    return answer as Promise<Row[]>;
+  }
+
+  const db: Database = {
+    read,
     async write(...statements) {
-      await connection.transact(statements);
+      await db.writeQuietly(...statements);
       writes.tell();
     },
-    writeQuietly: (...statements) => connection.transact(statements),
+    writeQuietly: (...statements) =>
+      connection.transact(statements).finally(() => kept.clear()),
+    ahead: () => ({ ...db, read: (sql, params) => read(sql, params, true) }),
     onWrite: writes.add,
   };
+  return db;
 }
