@@ -14,11 +14,18 @@ const run = (db: Database, { sql, params = [] }: Statement) =>
 async function openDatabases() {
   const sqlite = await startSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: '/sqlite' });
-  const library = new pool.OpfsSAHPoolDb('/library.db');
-  // This driver has no shared memory, so it can keep a write-ahead log only alone.
-  library.exec('PRAGMA locking_mode = EXCLUSIVE');
+  function open(name: string) {
+    const db = new pool.OpfsSAHPoolDb(name);
+    // This driver has no shared memory, so it can keep a write-ahead log only alone.
+    db.exec('PRAGMA locking_mode = EXCLUSIVE');
+    // As on a tablet, a commit outlives the app without waiting for the disk.
+    db.exec('PRAGMA synchronous = NORMAL');
+    return db;
+  }
+  const library = open('/library.db');
   // `localStorage` can lose its last write when the browser is killed.
-  const values = new pool.OpfsSAHPoolDb('/values.db');
+  const values = open('/values.db');
+  values.exec('PRAGMA journal_mode = WAL');
   values.exec(
     'CREATE TABLE IF NOT EXISTS Item (key TEXT PRIMARY KEY, value TEXT)',
   );
