@@ -1,8 +1,4 @@
-import {
-  insertComic,
-  requireComic,
-  updateProgress,
-} from '../src/services/database/comics';
+import { insertComic } from '../src/services/database/comics';
 import { createPageSource } from '../src/services/reading/pageSource';
 import { openComic } from '../src/services/reading/openComic';
 import { launch } from '../src/stores';
@@ -20,8 +16,6 @@ async function openWorkbench() {
     insertComic,
     openComic,
     pickedFile,
-    requireComic,
-    updateProgress,
   };
 }
 

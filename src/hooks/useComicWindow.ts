@@ -41,9 +41,10 @@ export function readWindow(
   query: LibraryQuery,
   now: number,
   start: number,
+  counting = countMatches(db, query, now),
 ) {
   return Promise.all([
-    countMatches(db, query, now),
+    counting,
     listCards(db, query, now, start, start + MAX_LOADED),
   ]);
 }
@@ -62,14 +63,18 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
         kept?.queryKey === queryKey ? kept : { queryKey };
       places.set(name, place);
 
-      if (
-        place.row &&
-        place.row.first >= (await countMatches(db, query, now))
-      ) {
+      const counting = countMatches(db, query, now);
+      if (place.row && place.row.first >= (await counting)) {
         place.row = undefined;
       }
       const start = startFor(place.row);
-      const [matches, cards] = await readWindow(db, query, now, start);
+      const [matches, cards] = await readWindow(
+        db,
+        query,
+        now,
+        start,
+        counting,
+      );
       const { anchor, row } = place;
       const found = cards.findIndex(card => card.id === anchor?.id);
       const moved =
