@@ -14,8 +14,6 @@ const shared = {
   overArtTrack: 'rgba(255, 255, 255, 0.3)',
   overArtButton: 'rgba(255, 255, 255, 0.12)',
   heart: '#FF7A8A',
-  glow: '0px 4px 12px rgba(20, 80, 180, 0.3)',
-  lift: '0px 6px 16px rgba(20, 80, 180, 0.08)',
 };
 
 const light = {
@@ -64,6 +62,11 @@ const dark: Palette = {
 };
 
 export const PALETTES = { light, dark };
+
+export const SHADOWS = {
+  glow: '0px 4px 12px rgba(20, 80, 180, 0.3)',
+  lift: '0px 6px 16px rgba(20, 80, 180, 0.08)',
+};
 
 export const READER_BACKGROUNDS = {
   black: '#000000',

@@ -1,4 +1,4 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, type TextStyle, View } from 'react-native';
 import type { Tag } from '../../rules/comic';
 import { breakBeforeEnding } from '../../rules/titleLines';
 import { SPACE, TYPE } from '../../theme';
@@ -18,7 +18,8 @@ export function TwoLineTitle({
   title,
   width,
   variant,
-}: Props & { variant: keyof typeof TYPE }) {
+  style,
+}: Props & { variant: keyof typeof TYPE; style?: TextStyle }) {
   const lines = breakBeforeEnding(
     title,
     width / (TYPE[variant].fontSize * fontScale()),
@@ -29,6 +30,7 @@ export function TwoLineTitle({
       variant={variant}
       numberOfLines={2 / lines.length}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={style}
     >
       {line}
     </Type>

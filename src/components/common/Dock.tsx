@@ -1,6 +1,13 @@
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DOCK, makeStyles, RADIUS, SPACE, type Tone } from '../../theme';
+import {
+  DOCK,
+  makeStyles,
+  RADIUS,
+  SHADOWS,
+  SPACE,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { Type } from '../ui/Type';
@@ -62,7 +69,7 @@ const useStyles = makeStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.edge,
     backgroundColor: palette.floating,
-    boxShadow: palette.lift,
+    boxShadow: SHADOWS.lift,
   },
   button: {
     flex: 1,
@@ -70,6 +77,6 @@ const useStyles = makeStyles(palette => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  selected: { backgroundColor: palette.accent, boxShadow: palette.glow },
+  selected: { backgroundColor: palette.accent, boxShadow: SHADOWS.glow },
   label: { fontWeight: '600' },
 }));

@@ -2,7 +2,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { messageOf } from '../../rules/faults';
-import { DOCK, makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
+import { DOCK, makeStyles, RADIUS, SHADOWS, SPACE, TARGET } from '../../theme';
 import { Button } from '../ui/Button';
 import { Type } from '../ui/Type';
 
@@ -91,7 +91,7 @@ const useStyles = makeStyles(palette => ({
     padding: SPACE.xs,
     borderRadius: RADIUS.sheet,
     backgroundColor: palette.toast,
-    boxShadow: palette.glow,
+    boxShadow: SHADOWS.glow,
   },
   text: { flexShrink: 1, maxWidth: DOCK.width, paddingHorizontal: SPACE.l },
 }));

@@ -1,5 +1,12 @@
 import { useContentFrame } from '../../hooks/useContentFrame';
-import { makeStyles, RADIUS, SPACE, TARGET, type Tone } from '../../theme';
+import {
+  makeStyles,
+  RADIUS,
+  SHADOWS,
+  SPACE,
+  TARGET,
+  type Tone,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Type } from './Type';
@@ -86,7 +93,7 @@ const useStyles = makeStyles(palette => ({
   capsule: { gap: SPACE.s, paddingHorizontal: SPACE.l + 2, maxWidth: '100%' },
   round: { width: TARGET, height: TARGET },
   label: { flexShrink: 1 },
-  accent: { backgroundColor: palette.accent, boxShadow: palette.glow },
+  accent: { backgroundColor: palette.accent, boxShadow: SHADOWS.glow },
   edged: {
     backgroundColor: palette.veil,
     borderWidth: 1,

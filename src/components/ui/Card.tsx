@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { makeStyles, RADIUS } from '../../theme';
+import { makeStyles, RADIUS, SHADOWS } from '../../theme';
 
 export function Card({ style, ...props }: ViewProps) {
   return <View {...props} style={[useStyles().card, style]} />;
@@ -11,6 +11,6 @@ const useStyles = makeStyles(palette => ({
     borderWidth: 1,
     borderColor: palette.edge,
     backgroundColor: palette.veil,
-    boxShadow: palette.lift,
+    boxShadow: SHADOWS.lift,
   },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { formatCount } from '../../rules/text';
-import { makeStyles, RADIUS, SPACE } from '../../theme';
+import { makeStyles, RADIUS, SHADOWS, SPACE } from '../../theme';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Type } from './Type';
 
@@ -74,7 +74,7 @@ const useStyles = makeStyles(palette => ({
   chosen: {
     backgroundColor: palette.accent,
     borderColor: palette.accent,
-    boxShadow: palette.glow,
+    boxShadow: SHADOWS.glow,
   },
   label: { flexShrink: 1 },
   count: { fontWeight: '400', fontVariant: ['tabular-nums'] },

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type Tone, TYPE, usePalette } from '../../theme';
+import { makeStyles, type Tone, TYPE } from '../../theme';
 
 export interface TypeProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -12,8 +12,12 @@ export function Type({
   style,
   ...props
 }: TypeProps) {
-  const color = usePalette()[tone];
-  return <Text {...props} style={[styles[variant], { color }, style]} />;
+  return <Text {...props} style={[styles[variant], useInks()[tone], style]} />;
 }
 
 const styles = StyleSheet.create(TYPE);
+const useInks = makeStyles(palette =>
+  Object.fromEntries(
+    Object.entries(palette).map(([tone, color]) => [tone, { color }]),
+  ),
+);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Sheet } from '../../components/common/Sheet';
 import { GroupChips, useGroups } from '../../components/groups/GroupChips';
 import { Button, ToolButton } from '../../components/ui/Button';
@@ -90,7 +90,7 @@ function FilterChoices({
 }
 
 /** The button that shows how many filters are on, and the sheet that it opens. */
-export function FilterControl({ filters }: { filters: Filters }) {
+export const FilterControl = memo(({ filters }: { filters: Filters }) => {
   const { library } = useLaunched();
   const [draft, setDraft] = useState(filters);
   const { open, control } = useSheet();
@@ -132,4 +132,4 @@ export function FilterControl({ filters }: { filters: Filters }) {
       </Sheet>
     </>
   );
-}
+});

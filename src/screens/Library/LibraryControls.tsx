@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { SortSheet } from '../../components/comic/SortSheet';
@@ -8,14 +9,14 @@ import { useLaunched } from '../../contexts/launched';
 import { useContentFrame } from '../../hooks/useContentFrame';
 import { useSheet } from '../../hooks/useSheet';
 import { SHELF_NAMES, SORT_NAMES, sortLabel } from '../../rules/labels';
-import { FIXED_SORTS, SHELVES } from '../../rules/libraryQuery';
+import { FIXED_SORTS, type Shelf, SHELVES } from '../../rules/libraryQuery';
 import { SPACE } from '../../theme';
 import { FilterControl } from './FilterControl';
 import type { ShelfQuery } from './useShelves';
 
 const ONE_LINE_FROM = 1080;
 
-function Search() {
+const Search = memo(() => {
   const { library } = useLaunched();
   const typed = useStore(library, state => state.typed);
   return (
@@ -26,17 +27,31 @@ function Search() {
       style={styles.search}
     />
   );
-}
+});
 
-/** The shelf chips, the search field, and the sort and filter buttons. */
-export function LibraryControls({
-  query,
-  counts,
-}: {
-  query: ShelfQuery;
-  counts?: number[];
-}) {
-  const { library } = useLaunched();
+const ShelfChip = memo(
+  ({
+    shelf,
+    ...props
+  }: {
+    shelf: Shelf;
+    count?: number;
+    isChosen: boolean;
+  }) => {
+    const { library } = useLaunched();
+    return (
+      <Chip
+        {...props}
+        testID={`shelf-${shelf}`}
+        role="tab"
+        label={SHELF_NAMES[shelf]}
+        onPress={() => library.showShelf(shelf)}
+      />
+    );
+  },
+);
+
+function Controls({ query, counts }: { query: ShelfQuery; counts?: number[] }) {
   const { width, margin, fontScale } = useContentFrame();
   const sorting = useSheet();
   const sort = FIXED_SORTS[query.shelf] ?? query.sort;
@@ -66,14 +81,11 @@ export function LibraryControls({
         style={[styles.chips, { paddingHorizontal: margin }]}
       >
         {SHELVES.map((shelf, index) => (
-          <Chip
+          <ShelfChip
             key={shelf}
-            testID={`shelf-${shelf}`}
-            role="tab"
-            label={SHELF_NAMES[shelf]}
+            shelf={shelf}
             count={counts?.[index]}
             isChosen={shelf === query.shelf}
-            onPress={() => library.showShelf(shelf)}
           />
         ))}
       </View>
@@ -81,6 +93,9 @@ export function LibraryControls({
     </View>
   );
 }
+
+/** The shelf chips, the search field, and the sort and filter buttons. */
+export const LibraryControls = memo(Controls);
 
 const styles = StyleSheet.create({
   oneLine: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { Header } from '../../components/common/Header';
 import { ToolButton } from '../../components/ui/Button';
@@ -10,38 +11,40 @@ interface Props {
   onShowImports(): void;
 }
 
-export function LibraryHeader({ canSelect, onImport, onShowImports }: Props) {
-  const { imports, library } = useLaunched();
-  const batch = useStore(imports, ({ jobs, isReviewed }) =>
-    isReviewed ? null : batchTitle(jobs),
-  );
-  const hasFailure = useStore(imports, ({ jobs }) =>
-    jobs.some(job => job.state === 'failed'),
-  );
-  return (
-    <Header title="Library">
-      {batch !== null && (
+export const LibraryHeader = memo(
+  ({ canSelect, onImport, onShowImports }: Props) => {
+    const { imports, library } = useLaunched();
+    const batch = useStore(imports, ({ jobs, isReviewed }) =>
+      isReviewed ? null : batchTitle(jobs),
+    );
+    const hasFailure = useStore(imports, ({ jobs }) =>
+      jobs.some(job => job.state === 'failed'),
+    );
+    return (
+      <Header title="Library">
+        {batch !== null && (
+          <ToolButton
+            label={batch}
+            icon={hasFailure ? 'alert-circle-outline' : 'download-outline'}
+            kind={hasFailure ? 'danger' : 'edged'}
+            onPress={onShowImports}
+          />
+        )}
+        {canSelect && (
+          <ToolButton
+            label="Select"
+            icon="checkmark-circle-outline"
+            onPress={() => library.select([])}
+          />
+        )}
         <ToolButton
-          label={batch}
-          icon={hasFailure ? 'alert-circle-outline' : 'download-outline'}
-          kind={hasFailure ? 'danger' : 'edged'}
-          onPress={onShowImports}
+          testID="import-button"
+          label="Import"
+          icon="add"
+          kind="accent"
+          onPress={onImport}
         />
-      )}
-      {canSelect && (
-        <ToolButton
-          label="Select"
-          icon="checkmark-circle-outline"
-          onPress={() => library.select([])}
-        />
-      )}
-      <ToolButton
-        testID="import-button"
-        label="Import"
-        icon="add"
-        kind="accent"
-        onPress={onImport}
-      />
-    </Header>
-  );
-}
+      </Header>
+    );
+  },
+);

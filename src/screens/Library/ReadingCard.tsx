@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   type ComicItemProps,
@@ -14,14 +16,13 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Tick } from '../../components/ui/Tick';
 import { Type } from '../../components/ui/Type';
 import {
-  lastReadLabel,
   pagesLeftLabel,
   seriesLabel,
   spokenLabel,
   standingLabel,
 } from '../../rules/labels';
 import { fractionRead } from '../../rules/progress';
-import { makeStyles, RADIUS, SPACE, TARGET } from '../../theme';
+import { makeStyles, RADIUS, SHADOWS, SPACE, TARGET } from '../../theme';
 
 interface Shape {
   width: number;
@@ -49,25 +50,32 @@ export function GhostReadingCard(shape: Shape) {
   );
 }
 
-/** A comic in progress, with how far and how lately it has been read. */
-export function ReadingCard({
+function WideCard({
   width,
   isLatest,
-  now,
+  lastRead,
   ...props
-}: ComicItemProps & Shape & { now: number }) {
+}: ComicItemProps & Shape & { lastRead: string }) {
   const styles = useStyles();
   const { comic, isChosen, onMenu } = props;
   const size = sizeOf({ width, isLatest });
   const gap = size.padding + SPACE.xs;
   const wordsWidth = width - size.cover - gap - 2 * (size.padding + 1);
-  const titleWidth = wordsWidth - CORNER;
   const isLargest = size === SIZES.largest;
   const series = seriesLabel(comic) !== comic.title && seriesLabel(comic);
   const standing = standingLabel(comic);
   const left = pagesLeftLabel(comic);
-  const lastRead = lastReadLabel(comic.lastReadAt ?? now, now);
   const resume = isLargest && isChosen === undefined && 'Resume';
+  const facts = (
+    <>
+      <Type variant="control" tone="softInk">
+        {left}
+      </Type>
+      <Type variant="detail" tone="softInk">
+        {lastRead}
+      </Type>
+    </>
+  );
   return (
     <Card style={{ width }}>
       <ComicTouchable
@@ -81,24 +89,30 @@ export function ReadingCard({
         ])}
         style={[styles.card, { gap, padding: size.padding }]}
       >
-        <View style={[styles.words, { width: wordsWidth }]}>
-          <View style={[styles.naming, { width: titleWidth }]}>
-            <TwoLineTitle
-              title={comic.title}
-              width={titleWidth}
-              variant={size.title}
-            />
+        <View style={styles.words}>
+          <TwoLineTitle
+            title={comic.title}
+            width={wordsWidth - CORNER}
+            variant={size.title}
+            style={styles.besideCorner}
+          />
+          {series ? (
             <Type
               variant={isLargest ? 'body' : 'detail'}
               tone="softInk"
               numberOfLines={1}
               ellipsizeMode="middle"
+              style={styles.besideCorner}
             >
               {series}
             </Type>
-            <TagDots tags={comic.tags} />
-          </View>
-          <Type variant={isLargest ? 'sheet' : 'label'} tone="accentInk">
+          ) : null}
+          <TagDots tags={comic.tags} />
+          <Type
+            variant={isLargest ? 'sheet' : 'label'}
+            tone="accentInk"
+            style={styles.standing}
+          >
             {standing}
           </Type>
           {isLargest && (
@@ -108,24 +122,19 @@ export function ReadingCard({
               style={styles.bar}
             />
           )}
-          <View style={styles.foot}>
-            <View style={styles.facts}>
-              <Type variant="control" tone="softInk">
-                {left}
-              </Type>
-              <Type variant="detail" tone="softInk">
-                {lastRead}
-              </Type>
-            </View>
-            {resume && (
+          {resume ? (
+            <View style={styles.foot}>
+              <View style={styles.facts}>{facts}</View>
               <View style={styles.resume}>
                 <Icon name="play" size={16} tone="onAccent" />
                 <Type variant="label" tone="onAccent">
                   {resume}
                 </Type>
               </View>
-            )}
-          </View>
+            </View>
+          ) : (
+            facts
+          )}
         </View>
         <Cover comic={comic} width={size.cover} />
         {isChosen !== undefined && <Tick isOn={isChosen} style={styles.tick} />}
@@ -145,13 +154,17 @@ export function ReadingCard({
   );
 }
 
+/** A comic in progress, with how far and how lately it has been read. */
+export const ReadingCard = memo(WideCard, isEqual);
+
 /** What the title leaves free for the button or the tick. */
 const CORNER = 32;
 
 const useStyles = makeStyles(palette => ({
   card: { flexDirection: 'row-reverse', flexGrow: 1 },
-  words: { gap: 2, paddingVertical: 2 },
-  naming: { flexGrow: 1, gap: 2 },
+  words: { flex: 1, gap: 2, paddingVertical: 2 },
+  besideCorner: { paddingRight: CORNER },
+  standing: { marginTop: 'auto' },
   bar: { marginTop: SPACE.s, marginBottom: SPACE.m },
   foot: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   facts: { flex: 1, gap: 2 },
@@ -163,7 +176,7 @@ const useStyles = makeStyles(palette => ({
     paddingHorizontal: SPACE.xxl,
     borderRadius: RADIUS.full,
     backgroundColor: palette.accent,
-    boxShadow: palette.glow,
+    boxShadow: SHADOWS.glow,
   },
   tick: { position: 'absolute', top: SPACE.m, right: SPACE.m },
   more: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },

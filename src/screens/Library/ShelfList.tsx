@@ -9,7 +9,7 @@ import type { ComicItemProps } from '../../components/card/ComicTouchable';
 import { CoverRow } from '../../components/card/CoverGrid';
 import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
-import { dayLabel } from '../../rules/labels';
+import { dayLabel, lastReadLabel } from '../../rules/labels';
 import {
   columnsIn,
   type ListRow,
@@ -117,7 +117,7 @@ function Shelf({ window, leads, selection, actions }: Props) {
                   comic={comic}
                   isChosen={selection?.has(comic.id)}
                   {...card}
-                  now={now}
+                  lastRead={lastReadLabel(comic.lastReadAt ?? now, now)}
                 />
               )}
             </Cells>

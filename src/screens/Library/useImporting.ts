@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { toastFailure } from '../../components/common/Toasts';
 import { useLaunched } from '../../contexts/launched';
 import { useSheet } from '../../hooks/useSheet';
@@ -6,29 +7,33 @@ import { useSheet } from '../../hooks/useSheet';
 export function useImporting() {
   const { services, imports, sheetTurns } = useLaunched();
   const { open, control } = useSheet();
+  const { isOpen, onClose: close } = control;
 
-  async function pickAndQueue() {
-    control.onClose();
-    // Launch sweeps the picker's staged copies, and must not take these.
-    await Promise.all([services.tidied, sheetTurns.whenFree()]);
-    const files = await services.platform.picker.pick();
-    if (files.length > 0) {
-      imports.add(files);
+  return useMemo(() => {
+    async function pickAndQueue() {
+      close();
+      // Launch sweeps the picker's staged copies, and must not take these.
+      await Promise.all([services.tidied, sheetTurns.whenFree()]);
+      const files = await services.platform.picker.pick();
+      if (files.length > 0) {
+        imports.add(files);
+      }
+      if (files.length > 0 || isOpen) {
+        open();
+      }
     }
-    if (files.length > 0 || control.isOpen) {
-      open();
-    }
-  }
 
-  return {
-    pick: () => pickAndQueue().catch(toastFailure('Could not open the files')),
-    show: () => open(),
-    sheet: {
-      isOpen: control.isOpen,
-      onClose() {
-        imports.markReviewed();
-        control.onClose();
+    return {
+      pick: () =>
+        pickAndQueue().catch(toastFailure('Could not open the files')),
+      show: () => open(),
+      sheet: {
+        isOpen,
+        onClose() {
+          imports.markReviewed();
+          close();
+        },
       },
-    },
-  };
+    };
+  }, [close, imports, isOpen, open, services, sheetTurns]);
 }

@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 import { useLaunched } from '../../contexts/launched';
 import { type ComicWindow, readWindow } from '../../hooks/useComicWindow';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useSettled } from '../../hooks/useSettled';
 import {
   isNarrowed,
   type LibraryQuery,
@@ -83,14 +82,15 @@ const READ_AHEAD = SHELVES.filter(shelf => shelf !== 'recent');
 /** While the shelf shown is idle, reads the tops of the others. */
 export function useShelvesAhead(window: ComicWindow | undefined): void {
   const { db } = useLaunched().services;
-  const idle = useSettled(window, IDLE_MS);
   useEffect(() => {
-    if (idle && !isNarrowed(idle.query)) {
-      for (const shelf of READ_AHEAD) {
-        readWindow(db.ahead(), { ...idle.query, shelf }, idle.now, 0).catch(
-          ignore,
-        );
-      }
+    if (window && !isNarrowed(window.query)) {
+      const { query, now } = window;
+      const timer = setTimeout(() => {
+        for (const shelf of READ_AHEAD) {
+          readWindow(db.ahead(), { ...query, shelf }, now, 0).catch(ignore);
+        }
+      }, IDLE_MS);
+      return () => clearTimeout(timer);
     }
-  }, [db, idle]);
+  }, [db, window]);
 }
