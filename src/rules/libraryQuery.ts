@@ -60,8 +60,6 @@ export function collectionQuery(collectionId: string): LibraryQuery {
   };
 }
 
-export const SEARCH_DEBOUNCE_MS = 250;
-
 export const NEWEST_FIRST: Sort = { key: 'addedAt', ascending: false };
 
 export const RECENT_DAYS = 30;

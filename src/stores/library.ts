@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import {
   type Filters,
   NO_FILTERS,
-  SEARCH_DEBOUNCE_MS,
   type Shelf,
   type Sort,
 } from '../rules/libraryQuery';
@@ -10,10 +9,9 @@ import { without } from '../rules/lists';
 import type { AppSettings } from '../rules/settings';
 import { ignore } from '../services/tasks';
 import type { SettingsStore } from './settings';
+import { createTyping } from './typing';
 
 export interface LibraryState {
-  /** What the search field holds. It becomes `search` when typing pauses. */
-  typed: string;
   search: string;
   filters: Filters;
   /** Stands in for the saved sort until another shelf or sort is chosen. */
@@ -25,13 +23,12 @@ export interface LibraryState {
 /** How the Library is being looked at. The comics come from the database. */
 export function createLibraryStore(settings: SettingsStore<AppSettings>) {
   const store = createStore<LibraryState>(() => ({
-    typed: '',
     search: '',
     filters: NO_FILTERS,
     passingSort: null,
     selection: null,
   }));
-  let searchTimer: ReturnType<typeof setTimeout> | undefined;
+  const typing = createTyping(search => changeShown({ search }));
 
   /** A selection holds only comics that are shown, so it starts again. */
   function changeShown(changes: Partial<LibraryState>) {
@@ -50,22 +47,15 @@ export function createLibraryStore(settings: SettingsStore<AppSettings>) {
   }
 
   function clearNarrowing() {
-    clearTimeout(searchTimer);
-    changeShown({ typed: '', search: '', filters: NO_FILTERS });
+    typing.type('');
+    changeShown({ filters: NO_FILTERS });
   }
 
   return {
     ...store,
     showShelf,
     clearNarrowing,
-    type(typed: string) {
-      store.setState({ typed });
-      clearTimeout(searchTimer);
-      searchTimer = setTimeout(
-        () => changeShown({ search: typed }),
-        typed ? SEARCH_DEBOUNCE_MS : 0,
-      );
-    },
+    typing,
     filter: (filters: Filters) => changeShown({ filters }),
     showTag(tagId: string) {
       clearNarrowing();

@@ -169,9 +169,9 @@ test('many comics are marked in one transaction', async () => {
 
 test('typing searches after a pause of 250 ms', () => {
   jest.useFakeTimers();
-  app.library.type('ha');
+  app.library.typing.type('ha');
   jest.advanceTimersByTime(200);
-  app.library.type('harbor');
+  app.library.typing.type('harbor');
   jest.advanceTimersByTime(249);
   expect(app.library.getState().search).toBe('');
   jest.advanceTimersByTime(1);

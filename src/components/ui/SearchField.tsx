@@ -1,20 +1,25 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { useContentFrame } from '../../hooks/useContentFrame';
+import type { Typing } from '../../stores/typing';
 import { RADIUS, TARGET } from '../../theme';
 import { RoundButton } from './Button';
 import { Icon } from './Icon';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 interface Props extends Pick<TextBoxProps, 'testID' | 'style'> {
-  value: string;
-  onChangeText(text: string): void;
+  typing: Typing;
 }
 
-export function SearchField({ style, ...props }: Props) {
+export const SearchField = memo(({ typing, style, ...props }: Props) => {
+  const text = useStore(typing);
   const { isNarrow } = useContentFrame();
   return (
     <TextBox
       {...props}
+      value={text}
+      onChangeText={typing.type}
       role="searchbox"
       aria-label="Search"
       placeholder={isNarrow ? 'Search' : 'Title, series, author or publisher'}
@@ -23,20 +28,20 @@ export function SearchField({ style, ...props }: Props) {
       enterKeyHint="search"
       leading={<Icon name="search-outline" size={18} tone="softInk" />}
       trailing={
-        props.value !== '' && (
+        text !== '' && (
           <RoundButton
             label="Clear search"
             icon="close-circle"
             kind="bare"
             tone="softInk"
-            onPress={() => props.onChangeText('')}
+            onPress={() => typing.type('')}
           />
         )
       }
       style={[styles.capsule, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   capsule: { minHeight: TARGET, borderRadius: RADIUS.full },

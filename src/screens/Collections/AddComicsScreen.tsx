@@ -10,19 +10,18 @@ import { useLaunched } from '../../contexts/launched';
 import { useComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { useSettled } from '../../hooks/useSettled';
 import type { StackScreenProps } from '../../navigations/routes';
 import type { ComicCard } from '../../rules/comic';
 import {
   collectionQuery,
   isNarrowed,
-  SEARCH_DEBOUNCE_MS,
   WHOLE_LIBRARY,
 } from '../../rules/libraryQuery';
 import { toggled, without } from '../../rules/lists';
 import type { Database } from '../../services/database/database';
 import { linkComics, unlinkComics } from '../../services/database/groupings';
 import { listIds } from '../../services/database/shelves';
+import { createTyping } from '../../stores/typing';
 import { SPACE } from '../../theme';
 
 /** The whole library with checkboxes. Comics join in the order they are ticked. */
@@ -33,8 +32,8 @@ export function AddComicsScreen({
   const { collectionId } = route.params;
   const { services } = useLaunched();
   const { margin } = useContentFrame();
-  const [typed, setTyped] = useState('');
-  const search = useSettled(typed, SEARCH_DEBOUNCE_MS) ?? '';
+  const [search, setSearch] = useState('');
+  const [typing] = useState(() => createTyping(setSearch));
   const window = useComicWindow(
     useMemo(() => ({ ...WHOLE_LIBRARY, search }), [search]),
   );
@@ -108,8 +107,7 @@ export function AddComicsScreen({
         />
       </Header>
       <SearchField
-        value={typed}
-        onChangeText={setTyped}
+        typing={typing}
         style={{ marginHorizontal: margin, marginBottom: SPACE.l }}
       />
       {grid()}

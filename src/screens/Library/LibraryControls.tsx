@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { SortSheet } from '../../components/comic/SortSheet';
 import { ToolButton } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
@@ -15,19 +14,6 @@ import { FilterControl } from './FilterControl';
 import type { ShelfQuery } from './useShelves';
 
 const ONE_LINE_FROM = 1080;
-
-const Search = memo(() => {
-  const { library } = useLaunched();
-  const typed = useStore(library, state => state.typed);
-  return (
-    <SearchField
-      testID="search-field"
-      value={typed}
-      onChangeText={library.type}
-      style={styles.search}
-    />
-  );
-});
 
 const ShelfChip = memo(
   ({
@@ -52,6 +38,7 @@ const ShelfChip = memo(
 );
 
 function Controls({ query, counts }: { query: ShelfQuery; counts?: number[] }) {
+  const { library } = useLaunched();
   const { width, margin, fontScale } = useContentFrame();
   const sorting = useSheet();
   const sort = FIXED_SORTS[query.shelf] ?? query.sort;
@@ -65,7 +52,11 @@ function Controls({ query, counts }: { query: ShelfQuery; counts?: number[] }) {
           isOneLine && styles.toolsBeside,
         ]}
       >
-        <Search />
+        <SearchField
+          testID="search-field"
+          typing={library.typing}
+          style={styles.search}
+        />
         <ToolButton
           label={SORT_NAMES[sort.key]}
           aria-label={`Sort: ${sortLabel(sort)}`}
