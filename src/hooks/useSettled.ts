@@ -9,3 +9,7 @@ export function useSettled<T>(value: T, delay: number): T | undefined {
   }, [delay, value]);
   return settled;
 }
+
+/** False while `subject` is new, so that what is off screen can wait its turn. */
+export const useIsDrawn = <T>(subject: T) =>
+  useSettled(subject, 100) === subject;

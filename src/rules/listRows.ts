@@ -1,3 +1,5 @@
+import { clamp } from './geometry';
+
 /** One line of a list of comics. It shows `count` of them from place `first`. */
 export interface ListRow {
   kind: 'lead' | 'heading' | 'covers' | 'latest' | 'cards' | 'note';
@@ -38,4 +40,16 @@ export function rowsUnderHeadings(
 export function columnsIn(room: number, leastWidth: number, gap: number) {
   const columns = Math.max(1, Math.floor((room + gap) / (leastWidth + gap)));
   return { columns, width: Math.floor((room + gap) / columns - gap) };
+}
+
+/** Of `count` items, those in view from `first` on, and `spare` on each side. */
+export function rangeInView(
+  count: number,
+  view: { first: number; fitting: number; spare: number },
+): [start: number, end: number] {
+  const first = clamp(view.first, 0, Math.max(0, count - view.fitting));
+  return [
+    Math.max(0, first - view.spare),
+    Math.min(count, first + view.fitting + view.spare),
+  ];
 }

@@ -11,9 +11,6 @@ function emsOf(character: string): number {
   return character === character.toUpperCase() ? 0.74 : 0.62;
 }
 
-const widthOf = (characters: string[]) =>
-  characters.reduce((sum, character) => sum + emsOf(character), 0);
-
 /**
  * Breaks a title that may overflow two lines of `lineEms`, so that its ending,
  * where the issue number is, has the second line. Null if it is sure to fit.
@@ -23,8 +20,9 @@ export function breakBeforeEnding(
   lineEms: number,
 ): [start: string, ending: string] | null {
   const characters = Array.from(title);
+  const ems = characters.map(emsOf);
   const fits = (from: number, to?: number) =>
-    widthOf(characters.slice(from, to)) <= lineEms;
+    ems.slice(from, to).reduce((sum, each) => sum + each, 0) <= lineEms;
   let from = characters.length - 1;
   while (from > 0 && fits(from - 1)) {
     from -= 1;

@@ -188,3 +188,26 @@ test('10,000 comics mount few cells, and a shelf keeps its place', async ({
   await expect(app.tile(title)).toBeInViewport();
   expect(await app.id('comic-tile').count()).toBeLessThan(50);
 });
+
+test('a long Up next scrolls to its end with few entries mounted', async ({
+  app,
+}) => {
+  await stockHarbor(app);
+  await growLibrary(app, 3000);
+  await app.id('shelf-reading').click();
+  const entries = app.id('up-next-tile');
+  const [first, last] = ['Garnet Fathom 1 #15', 'Signal Brass 1 #3'];
+  await expect(entries.first()).toContainText(first);
+  const { y } = await entries.first().boundingBox();
+  await app.touch([[780, y + 60, 40, y + 60]]);
+  await expect(app.tile(first, 'up-next-tile')).not.toBeInViewport();
+
+  await app.id('up-next').evaluate(strip => (strip.scrollLeft = 1e6));
+  await expect(app.button(`Dismiss ${last}`)).toBeInViewport({ ratio: 1 });
+  expect(await entries.count()).toBeLessThan(15);
+  const others = (await app.titles('up-next-tile')).slice(-3, -1);
+  await app.button(`Dismiss ${last}`).click();
+  for (const title of others) {
+    await expect(app.tile(title, 'up-next-tile')).toBeInViewport({ ratio: 1 });
+  }
+});

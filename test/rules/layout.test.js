@@ -1,3 +1,4 @@
+import { rangeInView } from '../../src/rules/listRows';
 import fc from 'fast-check';
 import {
   fitSpread,
@@ -132,4 +133,14 @@ test('only a very tall page is sliced, with nothing left over', () => {
     top: 30720,
     height: 480,
   });
+});
+
+test.each([
+  ['at its start', 100, 0, [0, 5]],
+  ['pulled past its start', 100, -1, [0, 5]],
+  ['in its middle', 100, 40, [38, 45]],
+  ['at its end', 100, 97, [95, 100]],
+  ['that has shrunk under the view', 2, 97, [0, 2]],
+])('what is mounted of a strip %s', (_, count, first, range) => {
+  expect(rangeInView(count, { first, fitting: 3, spare: 2 })).toEqual(range);
 });

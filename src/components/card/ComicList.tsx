@@ -10,7 +10,7 @@ import {
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
-import { useSettled } from '../../hooks/useSettled';
+import { useIsDrawn } from '../../hooks/useSettled';
 import type { ComicCard } from '../../rules/comic';
 import { columnsIn, type ListRow } from '../../rules/listRows';
 import { COVER, SPACE } from '../../theme';
@@ -73,8 +73,7 @@ function PlacedList({ window, rows, renderRow }: Props) {
   const [hasMeasured, setHasMeasured] = useState(false);
   const firstRows = rows.slice(0, Math.max(opening.index + 1, 5));
 
-  // Rows beyond the screen wait until those on it have been drawn.
-  const isShown = useSettled(window.place, 100) === window.place;
+  const isDrawn = useIsDrawn(window.place);
   const renderItem = useCallback(
     ({ item }: { item: ListRow }) => renderRow(item),
     [renderRow],
@@ -102,7 +101,7 @@ function PlacedList({ window, rows, renderRow }: Props) {
         initialScrollIndexParams: { viewOffset: opening.offset },
       })}
       onCommitLayoutEffect={() => hasMeasured || setHasMeasured(true)}
-      drawDistance={isShown ? undefined : 0}
+      drawDistance={isDrawn ? undefined : 0}
       ref={list}
       testID="comic-list"
       data={hasMeasured ? rows : firstRows}

@@ -1,94 +1,51 @@
-import { FlatList, StyleSheet, View } from 'react-native';
-import { ComicTouchable } from '../../components/card/ComicTouchable';
-import { CoverImage } from '../../components/card/CoverImage';
-import { TwoLineTitle } from '../../components/card/CoverTitle';
-import { showUndo, toastFailure } from '../../components/common/Toasts';
-import { RoundButton } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
-import { Type } from '../../components/ui/Type';
-import { useLaunched } from '../../contexts/launched';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useContentFrame } from '../../hooks/useContentFrame';
+import { useIsDrawn } from '../../hooks/useSettled';
 import type { ComicCard } from '../../rules/comic';
-import { fileLabel } from '../../rules/labels';
-import { dismissUpNext, restoreUpNext } from '../../services/database/upNext';
-import { SPACE, TARGET } from '../../theme';
+import { rangeInView } from '../../rules/listRows';
+import { SPACE } from '../../theme';
 import { ShelfHeading } from './ShelfHeading';
 import type { ShelfActions } from './ShelfList';
+import { ENTRY_WIDTH, UpNextEntry } from './UpNextEntry';
 
-const COVER_WIDTH = 64;
-const WORDS_WIDTH = 152;
-const ENTRY_WIDTH = COVER_WIDTH + WORDS_WIDTH + TARGET + 3 * SPACE.m;
+const SPARE_ENTRIES = 5;
 
+/** Its entries have one width, so it mounts those in view without measuring. */
 export function UpNextStrip({
   comics,
   ...actions
 }: ShelfActions & { comics: readonly ComicCard[]; disabled: boolean }) {
-  const { db } = useLaunched().services;
   const { margin, width } = useContentFrame();
-
-  const dismiss = (comic: ComicCard) =>
-    dismissUpNext(db, comic.id).then(
-      () =>
-        showUndo('Hidden until you finish another in its series', () =>
-          restoreUpNext(db, comic.id),
-        ),
-      toastFailure('Could not dismiss it'),
-    );
+  const [first, setFirst] = useState(0);
+  const [start, end] = rangeInView(comics.length, {
+    first,
+    fitting: Math.ceil((width + margin) / ENTRY_WIDTH),
+    spare: useIsDrawn(true) ? SPARE_ENTRIES : 0,
+  });
 
   return (
     <>
       <ShelfHeading>Up next</ShelfHeading>
-      <FlatList
+      <ScrollView
         horizontal
-        data={comics}
-        initialNumToRender={Math.ceil(width / ENTRY_WIDTH)}
-        windowSize={3}
+        testID="up-next"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.strip, { paddingHorizontal: margin }]}
-        renderItem={({ item: comic }) => (
-          <Card style={styles.card}>
-            <ComicTouchable
-              {...actions}
-              testID="up-next-tile"
-              comic={comic}
-              style={styles.entry}
-            >
-              <CoverImage comic={comic} width={COVER_WIDTH} />
-              <View style={styles.words}>
-                <TwoLineTitle
-                  title={comic.title}
-                  width={WORDS_WIDTH}
-                  variant="label"
-                />
-                <Type variant="detail" tone="softInk">
-                  {fileLabel(comic)}
-                </Type>
-              </View>
-            </ComicTouchable>
-            <RoundButton
-              label={`Dismiss ${comic.title}`}
-              icon="close"
-              kind="bare"
-              tone="softInk"
-              disabled={actions.disabled}
-              onPress={() => dismiss(comic)}
-            />
-          </Card>
-        )}
-      />
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setFirst(Math.floor(nativeEvent.contentOffset.x / ENTRY_WIDTH))
+        }
+        contentContainerStyle={{
+          paddingLeft: margin + start * ENTRY_WIDTH,
+          paddingRight: margin - SPACE.m + (comics.length - end) * ENTRY_WIDTH,
+          paddingBottom: SPACE.xxl,
+        }}
+      >
+        {comics.slice(start, end).map(comic => (
+          <UpNextEntry key={comic.id} comic={comic} {...actions} />
+        ))}
+      </ScrollView>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { paddingBottom: SPACE.xxl },
-  card: { flexDirection: 'row', marginRight: SPACE.m },
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.m,
-    padding: SPACE.m,
-    paddingRight: 0,
-  },
-  words: { width: WORDS_WIDTH, gap: 2 },
-});
