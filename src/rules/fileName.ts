@@ -21,10 +21,11 @@ const MARKED_ISSUE = /#\s?(-?\d+(?:\.[a-z\d]+|[a-z]+)?)(?=[\s,:]|$)/i;
 /** A leading zero shows that a number counts issues: "Harbor 2099 001". */
 const PADDED_ISSUE = /\s(0\d+(?:\.\d+)?)(?=\s-\s|$)/;
 /** So does a year straight after it: "Night Harbor 112 (2018)". */
-const DATED = /\s\d{1,3}(?:\.\d+)?\s*(?:\(of \d+\)\s*)?\(\d{4}\)/i;
+const DATED = /\s\d{1,4}(?:\.\d+)?\s*(?:\(of \d+\)\s*)?\(\d{4}\)/i;
 /** Or straight before it: "Night Harbor (2016) 100". */
 const AFTER_YEAR = /\(\d{4}\)\s\d/;
-const LAST_NUMBER = /\s(\d{1,3}(?:\.\d+)?)$/;
+/** From 1500 on, a number is more likely a year in the name: "Harbor 1602". */
+const LAST_NUMBER = /\s((?:\d{1,3}|1[0-4]\d\d)(?:\.\d+)?)$/;
 /** "Chapter 012" and "Scan 003" number a thing without naming its series. */
 const COUNTING_WORD =
   /(?:^|\s)(?:chapter|ch\.?|issue|no\.|episode|ep\.?)$|^(?:scan|img|book|part|vol\.?|volume)$/i;

@@ -5,7 +5,7 @@ import { validName, validNote } from '../../src/rules/validation';
 
 const NOW = Date.UTC(2026, 5, 15);
 const detailsOf = (name, xml = '') =>
-  importedDetails(name, parseComicInfo(xml), NOW);
+  importedDetails(name, parseComicInfo(xml).info, NOW);
 
 test.each([
   ['Night_Harbor_01.CBZ', 'Night Harbor 01'],
@@ -26,6 +26,10 @@ test.each([
   ['Night Harbor Vol. 2 #1.5 - The Tide', 'Night Harbor', '1.5', 2, null],
   ['Night Harbor (2016) 100', 'Night Harbor', '100', null, 2016],
   ['Harbor 2099 001', 'Harbor 2099', '1', null, null],
+  ['Night Harbor 1000 (2019)', 'Night Harbor', '1000', null, 2019],
+  ['Night Harbor (2016) 1027', 'Night Harbor', '1027', null, 2016],
+  ['Harbor 1602 (2003)', null, null, null, 2003],
+  ['Harbor 2099 (2019)', null, null, null, 2019],
   ['2000 AD', null, null, null, null],
   ['100 Bullets', null, null, null, null],
   ['Chapter 012', null, null, null, null],

@@ -165,6 +165,42 @@ test.each([
   expect(comic).toMatchObject({ title: 'Info', series: 'Été' });
 });
 
+const notedImport = async xml => {
+  const { comic, note } = await importOne(
+    cbz('Harbor #2.cbz', 1, { extra: { 'ComicInfo.xml': xml } }),
+  );
+  return [comic.series, comic.year, note];
+};
+const DATED = XML.replace('<Series>', '<Year>2018</Year><Series>');
+const utf16 = text => Buffer.from(text, 'utf16le');
+
+test.each([
+  ['in UTF-16', utf16(`\ufeff${DATED}`), null, 'not UTF-8'],
+  [
+    'in UTF-16 with no mark',
+    utf16(DATED.replace('Été', 'A')),
+    null,
+    'not UTF-8',
+  ],
+  ['in Latin-1', Buffer.from(DATED, 'latin1'), 2018, 'not UTF-8'],
+  ['cut short', DATED.slice(0, -5), null, 'damaged'],
+  ['that is no XML', 'Series: Été', null, 'damaged'],
+])('a ComicInfo.xml %s imports, and says why', async (_, xml, year, cause) => {
+  expect(await notedImport(xml)).toEqual([
+    'Harbor',
+    year,
+    expect.stringContaining(cause),
+  ]);
+});
+
+test.each([
+  [DATED, 'Été', 2018],
+  [`${DATED}\0\0`, 'Été', 2018],
+  ['<ComicInfo />', 'Harbor', null],
+])('nothing is said of %j', async (xml, series, year) => {
+  expect(await notedImport(xml)).toEqual([series, year, undefined]);
+});
+
 test('an archive that lists but cannot be unpacked is refused', async () => {
   app.device.beforeCall = name =>
     name === 'cbz.extract' && Promise.reject(new UnreadableFile('compression'));

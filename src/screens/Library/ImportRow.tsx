@@ -26,7 +26,7 @@ export const ImportRow = memo(({ job }: { job: ImportJob }) => {
   const detail =
     job.outcome === 'restored'
       ? 'Its missing file is back, and your place is kept.'
-      : job.cause;
+      : job.cause ?? job.note;
   return (
     <View testID="import-row" accessible style={styles.row}>
       <Icon name={icon} size={26} tone={tone} />

@@ -2,7 +2,11 @@ import type { Services } from '..';
 import type { EntryRef } from '../../platform/archive';
 import { comicInfoEntryOf, pagesOf } from '../../rules/archivePages';
 import type { ComicFile } from '../../rules/comic';
-import { type ComicInfo, parseComicInfo } from '../../rules/comicInfo';
+import {
+  DAMAGED_INFO,
+  parseComicInfo,
+  type ParsedInfo,
+} from '../../rules/comicInfo';
 import { UnreadableFile } from '../../rules/faults';
 import {
   MAX_COMIC_INFO_BYTES,
@@ -14,11 +18,10 @@ import { readStart } from '../fileReading';
 import { inDocuments } from '../paths';
 import { withStagedPath } from '../staging';
 
-export interface Contents {
+export interface Contents extends ParsedInfo {
   pageCount: number;
   entries: EntryRef[];
   isSolid: boolean;
-  info: ComicInfo;
 }
 
 async function pdfContents(
@@ -33,9 +36,9 @@ async function pdfContents(
 }
 
 /** A damaged ComicInfo.xml costs only its details; a failing disk stops the import. */
-function noInfoIfDamaged(error: unknown): ComicInfo {
+function noInfoIfDamaged(error: unknown): ParsedInfo {
   if (error instanceof UnreadableFile) {
-    return {};
+    return DAMAGED_INFO;
   }
   throw error;
 }
@@ -56,15 +59,15 @@ export async function readContents(
   const pages = pagesOf(entries);
 
   const infoEntry = comicInfoEntryOf(entries);
-  const info = infoEntry
+  const parsed = infoEntry
     ? await withStagedPath(services, async xml => {
         await archive.extract(path, infoEntry, xml, MAX_COMIC_INFO_BYTES);
         const bytes = await readStart(files, xml, MAX_COMIC_INFO_BYTES);
         return parseComicInfo(new TextDecoder().decode(bytes));
       }).catch(noInfoIfDamaged)
-    : {};
+    : { info: {} };
 
-  return { pageCount: pages.length, entries: pages, isSolid, info };
+  return { pageCount: pages.length, entries: pages, isSolid, ...parsed };
 }
 
 /** Refuses half a RAR. Where its ending proves nothing, its last entry is tried. */

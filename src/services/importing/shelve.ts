@@ -17,6 +17,8 @@ export interface Imported {
   /** "restored" means that the comic was known but its file had gone. */
   outcome: 'added' | 'duplicate' | 'restored';
   comicId: string;
+  /** What was left out of an added comic, and why. */
+  note?: string;
 }
 
 export type OnStep = (
@@ -69,7 +71,7 @@ export async function shelve(
     return { outcome: 'restored', comicId: known.id };
   }
 
-  const { pageCount, entries, isSolid, info } = await opening;
+  const { pageCount, entries, isSolid, info, note } = await opening;
   await requireWhole(services, copy, wholeness);
   const now = platform.now();
   await db.write(
@@ -87,5 +89,5 @@ export async function shelve(
     insertPages(copy.id, entries),
     clearPending(copy.id),
   );
-  return { outcome: 'added', comicId: copy.id };
+  return { outcome: 'added', comicId: copy.id, note };
 }
