@@ -48,6 +48,36 @@ test('tall pages and a short last one finish at the bottom', async ({
   await expect(app.tile('Strip')).toHaveAccessibleName(/Finished/);
 });
 
+for (const [length, height] of [
+  ['longer', 600],
+  ['shorter', 200],
+]) {
+  test(`with no tap zones, pulling on ends a strip ${length} than the screen`, async ({
+    app,
+  }) => {
+    await openVertically(
+      app,
+      cbz(
+        'Strip.cbz',
+        3,
+        sizesBy(3, () => [820, height]),
+      ),
+    );
+    await app.choose('Tap zones');
+    await expect(app.id('page-3').locator('img')).toBeAttached();
+    const pull = (from, to) => app.touch([[400, from, 400, to]]);
+    if (length === 'longer') {
+      await pull(1000, 200);
+      await expect(app.id('page-label')).toHaveText('Page 3 of 3');
+    }
+    await app.page.touchscreen.tap(400, 500);
+    await expect(app.id('page-label')).toBeHidden();
+    await expect(app.id('end-card')).toBeHidden();
+    await pull(550, 250);
+    await expect(app.id('end-card')).toContainText('Finished');
+  });
+}
+
 test('a 690 × 31,200 strip draws all the way down, and resumes', async ({
   app,
 }) => {

@@ -21,12 +21,15 @@ interface Scrolling {
   /** How far down a page of unknown size it stands. */
   pointsIntoGuess?: number;
   draggedFrom?: number;
+  /** How far down the screen a lone finger landed. */
+  touchedAt?: number;
 }
 
 /** A scroll view rounds its position, so less than this is not a move. */
 const ROUNDING = 1.5;
 /** A tap leaves a little of what was on screen in view. */
 const TAP_SHARE = 0.85;
+const LEAST_PULL = 48;
 
 const differ = (a: number, b: number) => Math.abs(a - b) >= ROUNDING;
 
@@ -137,6 +140,13 @@ export function useStripScroll(
     [align, arrive, bottom, depthNow, isEndKnown, reader, sight],
   );
 
+  /** Pulling on from the bottom is a turn forward. */
+  function endDrag() {
+    if (!differ(Math.min(scroll.draggedFrom ?? 0, scroll.depth), bottom)) {
+      turn(1);
+    }
+  }
+
   const handlers = {
     onScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },
@@ -161,10 +171,16 @@ export function useStripScroll(
       scroll.isAligning = false;
       scroll.draggedFrom = scroll.depth;
     },
-    /** Pulling on from the bottom is a turn forward. */
-    onScrollEndDrag() {
-      if (!differ(Math.min(scroll.draggedFrom ?? 0, scroll.depth), bottom)) {
-        turn(1);
+    onScrollEndDrag: endDrag,
+    // A scroll view with nowhere to go may report no drag, and only its touches.
+    onTouchStart({ nativeEvent: { touches } }) {
+      scroll.draggedFrom = scroll.depth;
+      scroll.touchedAt = touches.length === 1 ? touches[0]?.pageY : undefined;
+    },
+    onTouchEnd({ nativeEvent: { changedTouches } }) {
+      const { touchedAt = 0 } = scroll;
+      if (touchedAt - (changedTouches[0]?.pageY ?? touchedAt) > LEAST_PULL) {
+        endDrag();
       }
     },
   } satisfies ScrollViewProps;
