@@ -1,5 +1,6 @@
+const { PNG } = require('pngjs');
 const { LANDSCAPE } = require('../support/chromium');
-const { cbz, numbers } = require('../support/comics');
+const { cbz, numbers, zip } = require('../support/comics');
 const { growLibrary } = require('../support/largeLibrary');
 const { expect, test } = require('./harness');
 
@@ -144,6 +145,18 @@ test('search ignores accents, and the sort works within it', async ({
   await app.role('radio', 'Descending').click();
   await app.closeSheet();
   expect(await app.titles()).toEqual(['Astérix #10', 'Astérix #2']);
+});
+
+test('a cover with a clear ground lies on white in the dark', async ({
+  app,
+}) => {
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  const clear = PNG.sync.write(new PNG({ width: 40, height: 60, fill: true }));
+  await app.stock(zip('Lines.cbz', { '1.png': clear }));
+  const { x, y } = await app.tile('Lines').boundingBox();
+  await expect
+    .poll(() => app.colorAt(x + 80, y + 120))
+    .toEqual([255, 255, 255]);
 });
 
 test('10,000 comics mount few cells, and a shelf keeps its place', async ({

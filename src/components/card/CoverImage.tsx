@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLaunched } from '../../contexts/launched';
 import type { ComicFile } from '../../rules/comic';
@@ -8,8 +8,10 @@ import { ignore } from '../../services/tasks';
 import { COVER, makeStyles, RADIUS } from '../../theme';
 import { Icon } from '../ui/Icon';
 
+type Pictured = Pick<ComicFile, 'id' | 'coverPath'>;
+
 interface Props {
-  comic: Pick<ComicFile, 'id' | 'coverPath'> | null;
+  comic: Pictured | null;
   width: number;
   /** Marks that lie over the picture. */
   children?: ReactNode;
@@ -23,35 +25,74 @@ export function coverBox(width: number) {
   };
 }
 
-/** A cover's picture. If it will not load, it is rebuilt and tried once more. */
+/** If it will not load, it is rebuilt and tried once more. */
+const Picture = memo(
+  ({
+    id,
+    coverPath,
+    width,
+    onLoad,
+  }: Pictured & { width: number; onLoad(id: string): void }) => {
+    const { services, repairCover } = useLaunched();
+    const { files } = services.platform;
+    // Lists recycle this component, so a failure names its comic.
+    const [failure, setFailure] = useState<{
+      id: string;
+      isRepaired: boolean;
+    }>();
+    const hasFailed = failure?.id === id;
+
+    function onError() {
+      setFailure({ id, isRepaired: false });
+      if (!hasFailed) {
+        repairCover(id).then(
+          () => setFailure({ id, isRepaired: true }),
+          ignore,
+        );
+      }
+    }
+
+    return hasFailed && !failure.isRepaired ? (
+      <NoPicture width={width} />
+    ) : (
+      <Image
+        source={{ uri: files.uri(inDocuments(files, coverPath)) }}
+        recyclingKey={id}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        onLoad={() => onLoad(id)}
+        onError={onError}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  },
+);
+
+const NoPicture = ({ width }: { width: number }) => (
+  <Icon name="book-outline" size={width * 0.35} />
+);
+
+/** A cover's picture, which lies on paper once it has loaded, as a page does. */
 export function CoverImage({ comic, width, children }: Props) {
   const styles = useStyles();
-  const { services, repairCover } = useLaunched();
-  const { files } = services.platform;
-  // Lists recycle this component, so a failure names its comic.
-  const [failure, setFailure] = useState<{ id: string; isRepaired: boolean }>();
-  const hasFailed = failure !== undefined && failure.id === comic?.id;
-
-  function onError(id: string) {
-    setFailure({ id, isRepaired: false });
-    if (!hasFailed) {
-      repairCover(id).then(() => setFailure({ id, isRepaired: true }), ignore);
-    }
-  }
-
+  const [loadedId, setLoadedId] = useState('');
   return (
-    <View style={[styles.cover, coverBox(width)]}>
-      {comic && (!hasFailed || failure.isRepaired) ? (
-        <Image
-          source={{ uri: files.uri(inDocuments(files, comic.coverPath)) }}
-          recyclingKey={comic.id}
-          cachePolicy="memory"
-          accessibilityLabel=""
-          onError={() => onError(comic.id)}
-          style={StyleSheet.absoluteFill}
+    <View
+      style={[
+        coverBox(width),
+        styles.cover,
+        loadedId === comic?.id && styles.paper,
+      ]}
+    >
+      {comic ? (
+        <Picture
+          id={comic.id}
+          coverPath={comic.coverPath}
+          width={width}
+          onLoad={setLoadedId}
         />
       ) : (
-        <Icon name="book-outline" size={width * 0.35} />
+        <NoPicture width={width} />
       )}
       {children}
     </View>
@@ -69,4 +110,5 @@ const useStyles = makeStyles(palette => ({
     outlineStyle: 'solid',
     outlineColor: palette.edge,
   },
+  paper: { backgroundColor: palette.paper },
 }));
