@@ -1,6 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { ComicCard } from '../rules/comic';
-import { isNarrowed, type LibraryQuery, shownOf } from '../rules/libraryQuery';
+import {
+  isNarrowed,
+  type LibraryQuery,
+  type Shelf,
+  shownOf,
+  sortOf,
+} from '../rules/libraryQuery';
 import type { ListRow } from '../rules/listRows';
 import type { Database } from '../services/database/database';
 import { countMatches, listCards } from '../services/database/shelves';
@@ -28,6 +34,8 @@ export interface ComicWindow {
   place: ScrollPlace;
   comicAt(index: number): ComicCard | undefined;
   onScrolled(row: ListRow | undefined, offset: number): void;
+  /** Asks what a switch to `shelf` would ask, where that shelf was left. */
+  readShelf(db: Database, shelf: Shelf): Promise<unknown>;
 }
 
 const STEP = 36;
@@ -36,7 +44,18 @@ export const MAX_LOADED = 4 * STEP;
 const startFor = (row?: ListRow) =>
   Math.max(0, Math.floor((row?.first ?? 0) / STEP) - 1) * STEP;
 
-export function readWindow(
+type Places = Map<string, ScrollPlace>;
+
+const nameOf = (query: LibraryQuery) => `${query.shelf} ${isNarrowed(query)}`;
+
+/** A shelf keeps its place through a search, but not through a new sort. */
+function placeOf(places: Places, query: LibraryQuery): ScrollPlace {
+  const queryKey = JSON.stringify({ ...query, sort: sortOf(query) });
+  const kept = places.get(nameOf(query));
+  return kept?.queryKey === queryKey ? kept : { queryKey };
+}
+
+function readWindow(
   db: Database,
   query: LibraryQuery,
   now: number,
@@ -51,17 +70,12 @@ export function readWindow(
 
 /** It answers for the last query until this one's comics have arrived. */
 export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
-  const [places] = useState(() => new Map<string, ScrollPlace>());
+  const [places] = useState<Places>(() => new Map());
 
   const read = useCallback(
     async (db: Database, now: number) => {
-      // A shelf keeps its place through a search, but not through a new sort.
-      const name = `${query.shelf} ${isNarrowed(query)}`;
-      const queryKey = JSON.stringify(query);
-      const kept = places.get(name);
-      const place: ScrollPlace =
-        kept?.queryKey === queryKey ? kept : { queryKey };
-      places.set(name, place);
+      const place = placeOf(places, query);
+      places.set(nameOf(query), place);
 
       const counting = countMatches(db, query, now);
       if (place.row && place.row.first >= (await counting)) {
@@ -107,7 +121,12 @@ export function useComicWindow(query: LibraryQuery): ComicWindow | undefined {
             reload();
           }
         },
+        readShelf(db, shelf) {
+          const other = { ...loaded.query, shelf };
+          const start = startFor(placeOf(places, other).row);
+          return readWindow(db, other, loaded.now, start);
+        },
       },
-    [loaded, reload],
+    [loaded, places, reload],
   );
 }

@@ -71,6 +71,10 @@ export const FIXED_SORTS: Partial<Record<Shelf, Sort>> = {
   recent: NEWEST_FIRST,
 };
 
+/** The order that a query's shelf is really in. */
+export const sortOf = <Chosen>(query: { shelf: Shelf; sort: Chosen }) =>
+  FIXED_SORTS[query.shelf] ?? query.sort;
+
 /** Counted in hours, so the window keeps its length when the clocks change. */
 export function recentSince(now: number): number {
   return subHours(now, RECENT_DAYS * 24).getTime();

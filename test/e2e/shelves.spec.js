@@ -202,6 +202,25 @@ test('10,000 comics mount few cells, and a shelf keeps its place', async ({
   expect(await app.id('comic-tile').count()).toBeLessThan(50);
 });
 
+test('Reading keeps its place when another shelf is sorted', async ({
+  app,
+}) => {
+  await stockHarbor(app);
+  await growLibrary(app, 3000);
+  await app.id('shelf-reading').click();
+  await expect(app.role('heading', 'Up next')).toBeVisible();
+  await app.id('comic-list').evaluate(list => (list.scrollTop = 1e6));
+  const oldest = app.tile('Nomad Fathom 1 #20');
+  await expect(oldest).toBeInViewport();
+
+  await app.id('shelf-all').click();
+  await app.button('Sort: Title, ascending').click();
+  await app.role('radio', 'Year').click();
+  await app.closeSheet();
+  await app.id('shelf-reading').click();
+  await expect(oldest).toBeInViewport();
+});
+
 test('a long Up next scrolls to its end with few entries mounted', async ({
   app,
 }) => {

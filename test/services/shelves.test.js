@@ -179,6 +179,21 @@ test('typing searches after a pause of 250 ms', () => {
   jest.useRealTimers();
 });
 
+test('reading ahead through a long scroll forgets all but the latest', async () => {
+  const readFrom = (db, start) =>
+    listCards(db, app.queryOf({}), app.device.time, start);
+  for (let start = 1; start <= 100; start += 1) {
+    await readFrom(app.db.ahead(), 0);
+    await readFrom(app.db.ahead(), start);
+  }
+  app.device.beforeCall = jest.fn();
+  await readFrom(app.db, 0);
+  await readFrom(app.db, 100);
+  expect(app.device.beforeCall).not.toHaveBeenCalled();
+  await readFrom(app.db, 1);
+  expect(app.device.beforeCall).toHaveBeenCalledTimes(1);
+});
+
 test('a shelf that was read ahead needs no query, and never outlives a write', async () => {
   const id = await app.add('A');
   const favorites = { shelf: 'favorites' };

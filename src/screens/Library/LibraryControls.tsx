@@ -8,7 +8,12 @@ import { useLaunched } from '../../contexts/launched';
 import { useContentFrame } from '../../hooks/useContentFrame';
 import { useSheet } from '../../hooks/useSheet';
 import { SHELF_NAMES, SORT_NAMES, sortLabel } from '../../rules/labels';
-import { FIXED_SORTS, type Shelf, SHELVES } from '../../rules/libraryQuery';
+import {
+  FIXED_SORTS,
+  type Shelf,
+  SHELVES,
+  sortOf,
+} from '../../rules/libraryQuery';
 import { SPACE } from '../../theme';
 import { FilterControl } from './FilterControl';
 import type { ShelfQuery } from './useShelves';
@@ -41,7 +46,7 @@ function Controls({ query, counts }: { query: ShelfQuery; counts?: number[] }) {
   const { library } = useLaunched();
   const { width, margin, fontScale } = useContentFrame();
   const sorting = useSheet();
-  const sort = FIXED_SORTS[query.shelf] ?? query.sort;
+  const sort = sortOf(query);
   const isOneLine = width >= ONE_LINE_FROM * fontScale;
   return (
     <View style={isOneLine && styles.oneLine}>

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useLaunched } from '../../contexts/launched';
-import { type ComicWindow, readWindow } from '../../hooks/useComicWindow';
+import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import {
   isNarrowed,
@@ -79,15 +79,14 @@ const IDLE_MS = 200;
 /** Recently Added asks a new question each time, since it goes by the clock. */
 const READ_AHEAD = SHELVES.filter(shelf => shelf !== 'recent');
 
-/** While the shelf shown is idle, reads the tops of the others. */
+/** While the shelf shown is idle, reads the others. */
 export function useShelvesAhead(window: ComicWindow | undefined): void {
   const { db } = useLaunched().services;
   useEffect(() => {
     if (window && !isNarrowed(window.query)) {
-      const { query, now } = window;
       const timer = setTimeout(() => {
         for (const shelf of READ_AHEAD) {
-          readWindow(db.ahead(), { ...query, shelf }, now, 0).catch(ignore);
+          window.readShelf(db.ahead(), shelf).catch(ignore);
         }
       }, IDLE_MS);
       return () => clearTimeout(timer);

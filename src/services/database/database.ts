@@ -8,11 +8,13 @@ export interface Database {
   write(...statements: Statement[]): Promise<void>;
   /** One transaction of bookkeeping that no screen shows. */
   writeQuietly(...statements: Statement[]): Promise<void>;
-  /** The same database, keeping each answer for any reader until the next write. */
+  /** The same database, keeping its latest answers for any reader until the next write. */
   ahead(): Database;
   /** Returns the function that stops listening. */
   onWrite(listener: () => void): () => void;
 }
+
+const MAX_KEPT = 16;
 
 export async function openDatabase(
   connection: SqlConnection,
@@ -35,7 +37,9 @@ export async function openDatabase(
     const question = sql + JSON.stringify(params);
     const answer = kept.get(question) ?? connection.execute({ sql, params });
     if (keeps) {
+      kept.delete(question);
       kept.set(question, answer);
+      [...kept.keys()].slice(0, -MAX_KEPT).forEach(old => kept.delete(old));
       answer.catch(() => kept.delete(question));
     }
     return answer as Promise<Row[]>;

@@ -1,12 +1,12 @@
 import type { SqlValue } from '../../platform/sql';
 import type { ComicCard } from '../../rules/comic';
 import {
-  FIXED_SORTS,
   type LibraryQuery,
   recentSince,
   type Shelf,
   shownOf,
   type SortKey,
+  sortOf,
 } from '../../rules/libraryQuery';
 import { foldText } from '../../rules/searchText';
 import { readCards } from './cards';
@@ -93,7 +93,7 @@ const ORDERS: Record<SortKey, [string, string]> = {
 };
 
 function orderOf(query: LibraryQuery): Clause {
-  const sort = FIXED_SORTS[query.shelf] ?? query.sort;
+  const sort = sortOf(query);
   if (sort === 'manual') {
     return [
       '(SELECT position FROM CollectionItem WHERE collectionId = ? AND comicId = Comic.id)',
