@@ -202,12 +202,16 @@ test('10,000 comics mount few cells, and a shelf keeps its place', async ({
   expect(await app.id('comic-tile').count()).toBeLessThan(50);
 });
 
-test('Reading keeps its place when another shelf is sorted', async ({
-  app,
-}) => {
+async function showLongReading(app) {
   await stockHarbor(app);
   await growLibrary(app, 3000);
   await app.id('shelf-reading').click();
+}
+
+test('Reading keeps its place when another shelf is sorted', async ({
+  app,
+}) => {
+  await showLongReading(app);
   await expect(app.role('heading', 'Up next')).toBeVisible();
   await app.id('comic-list').evaluate(list => (list.scrollTop = 1e6));
   const oldest = app.tile('Nomad Fathom 1 #20');
@@ -224,9 +228,7 @@ test('Reading keeps its place when another shelf is sorted', async ({
 test('a long Up next scrolls to its end with few entries mounted', async ({
   app,
 }) => {
-  await stockHarbor(app);
-  await growLibrary(app, 3000);
-  await app.id('shelf-reading').click();
+  await showLongReading(app);
   const entries = app.id('up-next-tile');
   const [first, last] = ['Garnet Fathom 1 #15', 'Signal Brass 1 #3'];
   await expect(entries.first()).toContainText(first);

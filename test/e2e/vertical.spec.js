@@ -5,11 +5,12 @@ const { expect, test } = require('./harness');
 const scrollTo = (app, depth) =>
   app.id('strip').evaluate((strip, top) => (strip.scrollTop = top), depth);
 const box = (app, number) => app.id(`page-${number}`).boundingBox();
-const sizesBy = (count, sizeOf) => ({
-  sizes: Object.fromEntries(
-    numbers(count).map(number => [number, sizeOf(number)]),
-  ),
-});
+const stripOf = (count, sizeOf) =>
+  cbz('Strip.cbz', count, {
+    sizes: Object.fromEntries(
+      numbers(count).map(number => [number, sizeOf(number)]),
+    ),
+  });
 
 async function openVertically(app, comic) {
   await app.stock(comic);
@@ -22,11 +23,7 @@ test('tall pages and a short last one finish at the bottom', async ({
 }) => {
   await openVertically(
     app,
-    cbz(
-      'Strip.cbz',
-      6,
-      sizesBy(6, number => [800, number < 6 ? 3000 : 200]),
-    ),
+    stripOf(6, number => [800, number < 6 ? 3000 : 200]),
   );
   await app.page.mouse.move(400, 600);
   await app.page.mouse.wheel(0, 5500);
@@ -57,11 +54,7 @@ for (const [length, height] of [
   }) => {
     await openVertically(
       app,
-      cbz(
-        'Strip.cbz',
-        3,
-        sizesBy(3, () => [820, height]),
-      ),
+      stripOf(3, () => [820, height]),
     );
     await app.choose('Tap zones');
     await expect(app.id('page-3').locator('img')).toBeAttached();
@@ -118,11 +111,7 @@ test('the page stays put as sizes arrive and the tablet rotates', async ({
 }) => {
   await openVertically(
     app,
-    cbz(
-      'Strip.cbz',
-      30,
-      sizesBy(30, number => [40, 20 + ((number * 37) % 100)]),
-    ),
+    stripOf(30, number => [40, 20 + ((number * 37) % 100)]),
   );
   await app.slideTo(20, 30);
   await expect(app.id('page-19').locator('img')).toBeAttached();

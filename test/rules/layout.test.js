@@ -1,5 +1,5 @@
-import { rangeInView } from '../../src/rules/listRows';
 import fc from 'fast-check';
+import { rangeInView } from '../../src/rules/listRows';
 import {
   fitSpread,
   modeOf,

@@ -10,7 +10,7 @@ import {
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
 import type { ComicWindow } from '../../hooks/useComicWindow';
 import { useContentFrame } from '../../hooks/useContentFrame';
-import { useIsDrawn } from '../../hooks/useSettled';
+import { useIsDrawn } from '../../hooks/useHasSettled';
 import type { ComicCard } from '../../rules/comic';
 import { columnsIn, type ListRow } from '../../rules/listRows';
 import { COVER, SPACE } from '../../theme';

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSettled } from '../../hooks/useSettled';
+import { useHasSettled } from '../../hooks/useHasSettled';
 import { TARGET, usePalette } from '../../theme';
 
 const LastTouch = createContext({ pageX: 0, pageY: 0 });
@@ -35,7 +35,7 @@ export function TapShield({ pause = DOUBLE_TAP_MS }: { pause?: number }) {
     top: touch.pageY - TARGET / 2,
   });
   const [taps, setTaps] = useState(0);
-  const hasPaused = useSettled(taps, pause) !== undefined;
+  const hasPaused = useHasSettled(taps, pause);
   return (
     !hasPaused && (
       <View

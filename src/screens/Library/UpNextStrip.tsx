@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useContentFrame } from '../../hooks/useContentFrame';
-import { useIsDrawn } from '../../hooks/useSettled';
+import { useIsDrawn } from '../../hooks/useHasSettled';
 import type { ComicCard } from '../../rules/comic';
 import { rangeInView } from '../../rules/listRows';
 import { SPACE } from '../../theme';

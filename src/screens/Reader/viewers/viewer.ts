@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSettled } from '../../../hooks/useSettled';
+import { useHasSettled } from '../../../hooks/useHasSettled';
 import type { Direction } from '../../../rules/comic';
 import type { Size } from '../../../rules/geometry';
 import { stepOfTap } from '../../../rules/pageLayout';
@@ -48,5 +48,5 @@ const REST_MS = 350;
 
 /** Whether a position has held still for a moment. */
 export function useIsAtRest(position: number): boolean {
-  return useSettled(position, REST_MS) === position;
+  return useHasSettled(position, REST_MS);
 }
